@@ -1,0 +1,37 @@
+import type {DescriptorSection} from '../domain/sections';
+
+interface FlightParams {
+  flightId: string;
+}
+
+interface EntryParams extends FlightParams {
+  entryId: string;
+}
+
+/** Routes carry ids only. An absent optional id opens the form for a new record. */
+export type Route =
+  | {name: 'Welcome'}
+  | {name: 'Flights'}
+  | {name: 'Settings'}
+  | {name: 'Profile'}
+  | {name: 'DescriptorLibrary'}
+  | {name: 'DescriptorForm'; descriptorId?: string; section?: DescriptorSection}
+  | {name: 'FlightForm'; flightId?: string}
+  | ({name: 'FlightDetail'} & FlightParams)
+  | ({name: 'FlightSummary'} & FlightParams)
+  | ({name: 'FlightExport'} & FlightParams)
+  | ({name: 'EntryOrder'} & FlightParams)
+  | ({name: 'EntryImport'} & FlightParams)
+  | ({name: 'EntrySetup'; entryId?: string} & FlightParams)
+  | ({name: 'StylePicker'} & FlightParams)
+  | ({name: 'Tasting'} & EntryParams)
+  | ({name: 'DescriptorSearch'} & EntryParams)
+  | ({name: 'Review'} & EntryParams)
+  | ({name: 'SetTotal'} & EntryParams)
+  | ({name: 'ExportPreview'} & EntryParams);
+
+export type RouteName = Route['name'];
+
+export interface ScreenProps<Name extends RouteName> {
+  route: Extract<Route, {name: Name}>;
+}
