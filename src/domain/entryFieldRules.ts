@@ -1,0 +1,19 @@
+import {MAX_LENGTHS} from './limits';
+import type {Style} from './style';
+
+export function findEntryNumberProblem(entryNumber: string): string | null {
+  const {length} = entryNumber.trim();
+  if (length === 0) {
+    return 'Enter the entry number.';
+  }
+  return length > MAX_LENGTHS.entryNumber ? `Use ${MAX_LENGTHS.entryNumber} characters or fewer.` : null;
+}
+
+/** With a null `style`, checks only the length. */
+export function findSpecialInfoProblem(specialInfo: string, style: Style | null): string | null {
+  const {length} = specialInfo.trim();
+  if (length === 0 && style?.needsSpecialInfo) {
+    return `${style.name} needs its special ingredients. Enter what the brewer declared.`;
+  }
+  return length > MAX_LENGTHS.specialInfo ? `Use ${MAX_LENGTHS.specialInfo} characters or fewer.` : null;
+}
