@@ -1,0 +1,41 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+body {
+  background: var(--background);
+  color: var(--text);
+}
+
+/* Overrides react-native-web's font stack: Inter is the closest match to the phones' system fonts. */
+body,
+body :not(svg, svg *) {
+  font-family: Inter, system-ui, sans-serif !important;
+}
+
+/* A phone's text fields have no focus ring and its scroll bars take no space. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.plain-button {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--link);
+  font-size: 16px;
+  cursor: pointer;
+}
+
+.plain-button:active {
+  opacity: 0.5;
+}

@@ -1,0 +1,20 @@
+import {screen} from '@testing-library/react-native';
+import {createApp} from '../src/createApp';
+import {navigation} from '../src/native/navigation/navigation';
+import {createFakeServices, type FakeServices} from './fakes/createFakeServices';
+import {FakeDatePicker} from './fakes/FakeDatePicker';
+import {renderNavigation} from './renderNavigation';
+
+export {flushUpdates, getVisibleScreen, pressBack, pressButton, pressElement, pressTab} from './renderNavigation';
+
+/** Launches the app on fake services and the phone's navigation code. */
+export async function renderApp(services = createFakeServices()): Promise<FakeServices> {
+  await renderNavigation(() => createApp({...services, navigation, DatePicker: FakeDatePicker}));
+  return services;
+}
+
+/** Discards the screens and stores, then launches the app again on the same storage and files. */
+export async function relaunchApp(services: FakeServices): Promise<FakeServices> {
+  screen.unmount();
+  return renderApp(services);
+}
