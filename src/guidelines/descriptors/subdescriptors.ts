@@ -147,5 +147,5 @@ export const VISUAL: DescriptorDefinition[] = [
   {key: 'hue', name: 'Hue', term: 'hue', reference: 'a tint from fruit or malt', scaleId: 'hue'},
   {key: 'lacing', name: 'Lacing', term: 'lacing', reference: 'foam that clings to the glass'},
   {key: 'effervescence', name: 'Effervescence', term: 'effervescence', reference: 'streams of rising bubbles'},
-  {key: 'legs', name: 'Legs', term: 'legs', reference: 'droplets that run down the glass'},
+  {key: 'legs', name: 'Legs', term: 'leg formation', reference: 'droplets that run down the glass'},
 ];
