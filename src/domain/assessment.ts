@@ -1,5 +1,5 @@
 import type {Descriptor, DescriptorsById} from './descriptor';
-import {computeDistance, type Range, type Scale} from './scales';
+import {computeDistance, SCALES, type Range, type Scale} from './scales';
 import {getScale, isRejectedByStyle, isRequiredByStyle, type StyleProfile} from './style';
 
 export interface Answer {
@@ -87,15 +87,19 @@ export function assessAnswer(descriptor: Descriptor, answer: Answer, style: Styl
   };
 }
 
+export function isOnScale(descriptor: Descriptor, {value}: Answer): boolean {
+  return value < SCALES[descriptor.scaleId].labels.length;
+}
+
 /**
  * Returns the assessments in the order of `descriptors`, so the order of the judge's taps never changes a comment.
- * An answer to an id that is not in `descriptors` is skipped.
+ * Skips a stored answer whose id is not in `descriptors` or whose value is not on the descriptor's scale.
  */
 export function assessAnswers(answers: Answers, descriptors: DescriptorsById, style: StyleProfile): Assessment[] {
   const assessments: Assessment[] = [];
   descriptors.forEach(descriptor => {
     const answer = answers[descriptor.id];
-    if (answer !== undefined) {
+    if (answer !== undefined && isOnScale(descriptor, answer)) {
       assessments.push(assessAnswer(descriptor, answer, style));
     }
   });

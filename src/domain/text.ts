@@ -19,3 +19,13 @@ export function joinWords(items: readonly string[], conjunction = 'and'): string
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the non-empty `details` into one line. */
+export function joinDetails(details: readonly (string | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Compares by code unit, which is chronological for ISO dates and far faster than `localeCompare` on Hermes. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

@@ -1,0 +1,55 @@
+import type {Assessment} from './assessment';
+import {getFinalScore, type Note, type SectionResult} from './entry';
+import {getSectionAssessments, type Evaluation} from './evaluation';
+import {formatRange, getScaleLabel} from './scales';
+import type {Section} from './sections';
+import type {StyleProfile} from './style';
+
+function describeReason({verdict, appropriate, range, scale}: Assessment): string {
+  if (verdict !== 'inappropriate' && range !== null) {
+    return `${verdict === 'tooLow' && !scale.isOrdinal ? 'low for the style, ' : ''}expected ${formatRange(scale, range)}`;
+  }
+  return appropriate === false ? 'marked inappropriate' : 'not in this style';
+}
+
+function buildDeviationNote(assessment: Assessment): Note {
+  const {descriptor, scale, value, deductionTenths} = assessment;
+  const text = `${descriptor.name}, ${getScaleLabel(scale, value)}: ${describeReason(assessment)}`;
+  return {descriptorId: descriptor.id, deductionTenths, text};
+}
+
+/** The style's own problems replace a fault's general causes, because they are more specific. */
+function buildCauseNotes({descriptor, value, verdict}: Assessment, style: StyleProfile): Note[] {
+  const causes = style.commonProblems
+    .filter(({descriptorId}) => descriptorId === descriptor.id)
+    .filter(({threshold, isDeficiency}) => (isDeficiency ? value <= threshold : value >= threshold))
+    .map(({text}) => text);
+  if (causes.length === 0 && descriptor.likelyCauses !== null && verdict !== 'tooLow') {
+    causes.push(`likely from ${descriptor.likelyCauses}`);
+  }
+  return causes.map(cause => ({descriptorId: descriptor.id, deductionTenths: 0, text: `${descriptor.name}: ${cause}`}));
+}
+
+/** Returns the deviations from the style, most costly first, followed by their possible causes. */
+export function buildNotes(evaluation: Evaluation, section: Section): Note[] {
+  if (section === 'overall') {
+    return [];
+  }
+  const deviations = getSectionAssessments(evaluation, section)
+    .filter(({verdict}) => verdict !== 'inStyle' && verdict !== 'unspecified')
+    .sort((left, right) => right.deductionTenths - left.deductionTenths);
+  return [
+    ...deviations.map(buildDeviationNote),
+    ...deviations.flatMap(assessment => buildCauseNotes(assessment, evaluation.style)),
+  ];
+}
+
+/** Returns the stored notes, with the record of an adjusted score. */
+export function listNotes(result: SectionResult): Note[] {
+  if (getFinalScore(result) === result.suggestedScore) {
+    return result.notes;
+  }
+  const origin = result.suggestedScore === null ? '' : ` from ${result.suggestedScore}`;
+  const text = `Score adjusted by judge${origin} to ${result.adjustedScore}`;
+  return [...result.notes, {descriptorId: null, deductionTenths: 0, text}];
+}

@@ -1,0 +1,40 @@
+import type {Entry} from '../domain/entry';
+import {buildStyleProfile, formatStyleLabel, type Style, type StyleProfile} from '../domain/style';
+import {findStyle} from './styleCatalog';
+
+type StyleIds = Pick<Entry, 'styleId' | 'baseStyleId'>;
+
+/** Stands in for a stored id that the catalog lacks. It is open-ended, so only faults deduct. */
+function buildUnknownStyle(id: string): Style {
+  return {
+    id,
+    code: id,
+    name: 'Unknown style',
+    category: '',
+    needsSpecialInfo: false,
+    specialInfoPrompt: null,
+    acceptsBaseStyle: true,
+    isSour: false,
+    vitalStatistics: null,
+    expectations: {},
+    inappropriate: [],
+    commonProblems: [],
+  };
+}
+
+function resolveStyle(id: string): Style {
+  return findStyle(id) ?? buildUnknownStyle(id);
+}
+
+export function getStyleProfile({styleId, baseStyleId}: StyleIds): StyleProfile {
+  return buildStyleProfile(resolveStyle(styleId), (baseStyleId !== null && findStyle(baseStyleId)) || null);
+}
+
+export function getStyleLabel({styleId, baseStyleId}: StyleIds): string {
+  const label = formatStyleLabel(resolveStyle(styleId));
+  return baseStyleId === null ? label : `${label} (base: ${formatStyleLabel(resolveStyle(baseStyleId))})`;
+}
+
+export function findUnknownStyleId({styleId, baseStyleId}: StyleIds): string | null {
+  return [styleId, baseStyleId].find(id => id !== null && findStyle(id) === undefined) ?? null;
+}

@@ -1,0 +1,101 @@
+import {runInAction} from 'mobx';
+import type {Services, StoredFile} from '../services';
+import {createReference} from './observables';
+import {RETRY_MESSAGE} from './Persistence';
+import type {ToastStore} from './ToastStore';
+
+export type DeliveryMethod = 'share' | 'save';
+
+export interface OutgoingFile extends StoredFile {
+  /** Its name in messages to the judge: "PDF". */
+  formatLabel: string;
+  /** Asked when Android cannot tell whether a share succeeded. Null when nothing depends on the answer. */
+  confirmationTitle: string | null;
+  buildBytes(): Uint8Array | Promise<Uint8Array>;
+}
+
+/** Writes a file and hands it to a system sheet, one file at a time. */
+export class FileDelivery {
+  private readonly busyReference = createReference(false);
+
+  constructor(
+    private readonly services: Services,
+    private readonly toasts: ToastStore,
+  ) {}
+
+  get isBusy(): boolean {
+    return this.busyReference.get();
+  }
+
+  /** Resolves true only if the file went out. A failure shows a toast. */
+  deliverFile(file: OutgoingFile, method: DeliveryMethod): Promise<boolean> {
+    const {documents} = this.services;
+    const errorTitle = `Could not ${method} ${file.formatLabel}`;
+    return this.useFile(file, errorTitle, async storedFile => {
+      const result = await (method === 'share' ? documents.shareFile(storedFile) : documents.saveFile(storedFile));
+      return result === 'unconfirmed' ? this.confirmDelivery(file) : result === 'completed';
+    });
+  }
+
+  async viewFile(file: OutgoingFile): Promise<void> {
+    await this.useFile(file, `Could not open ${file.formatLabel}`, async storedFile => {
+      const isOpened = (await this.services.documents.viewFile(storedFile)) === 'opened';
+      if (!isOpened) {
+        this.toasts.showError(
+          'No PDF viewer on this device',
+          'You can still share the scoresheet or save it to files.',
+        );
+      }
+      return isOpened;
+    });
+  }
+
+  private async useFile(
+    file: OutgoingFile,
+    errorTitle: string,
+    openSheet: (storedFile: StoredFile) => Promise<boolean>,
+  ): Promise<boolean> {
+    if (this.isBusy) {
+      return false;
+    }
+    this.setBusy(true);
+    try {
+      return (await this.writeFile(file)) && (await openSheet({path: file.path, mimeType: file.mimeType}));
+    } catch {
+      this.toasts.showError(errorTitle, 'Nothing was changed. Try again.');
+      return false;
+    } finally {
+      this.setBusy(false);
+    }
+  }
+
+  private async writeFile(file: OutgoingFile): Promise<boolean> {
+    try {
+      const bytes = await file.buildBytes();
+      // Emptying the directory removes an earlier export under another name.
+      await this.services.files.removePath(file.path.slice(0, file.path.lastIndexOf('/')));
+      await this.services.files.writeFile(file.path, bytes);
+      return true;
+    } catch {
+      this.toasts.showError(`Could not save ${file.formatLabel}`, RETRY_MESSAGE);
+      return false;
+    }
+  }
+
+  private async confirmDelivery({confirmationTitle}: OutgoingFile): Promise<boolean> {
+    return (
+      confirmationTitle !== null &&
+      this.services.dialogs.requestConfirmation({
+        title: confirmationTitle,
+        message: 'This device does not report whether sharing finished.',
+        confirmLabel: 'Yes',
+        cancelLabel: 'No',
+        isDestructive: false,
+      })
+    );
+  }
+
+  private setBusy(isBusy: boolean): void {
+    runInAction(() => this.busyReference.set(isBusy));
+  }
+}
