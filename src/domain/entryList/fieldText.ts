@@ -1,5 +1,7 @@
-/** A hyphen or a period is a separator only before a space, so "-5 °C lagered" and ".5 oz" stay whole. */
-const LEADING_SEPARATORS = /^(?:[\s,;:|–—]|[-./](?=\s|$))+/;
+/** A hyphen or a period before a digit is not a separator, so "-5 °C" and ".5 oz" stay whole. */
+const LEADING_SEPARATORS = /^(?:[\s,;:|/–—]|[-.](?!\d))+/;
+/** Excludes 1.042, which may be a table number and an entry number. */
+const FORMATTED_INTEGER = /^(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:[.,]00?)?$/;
 
 export function trimLeadingSeparators(text: string): string {
   return text.replace(LEADING_SEPARATORS, '');
@@ -16,7 +18,8 @@ export function cleanFieldText(text: string): string {
     .replace(/^["“]([^"“”]*)["”]$|^\(([^()]*)\)$/, '$1$2');
 }
 
-/** Removes "#", and the `="007"` and `'007` notations that protect leading zeros in a spreadsheet. */
+/** Removes "#" and what a spreadsheet adds: `="007"`, `'007`, and number formats such as 1,042 and 1042.00. */
 export function cleanEntryNumber(text: string): string {
-  return cleanFieldText(text.trim().replace(/^=(?=")|^'/, '')).replace(/^# ?/, '');
+  const entryNumber = cleanFieldText(text.trim().replace(/^=(?=")|^'/, '')).replace(/^# ?/, '');
+  return FORMATTED_INTEGER.exec(entryNumber)?.[1]?.replace(/\D/g, '') ?? entryNumber;
 }

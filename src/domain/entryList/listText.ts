@@ -15,7 +15,7 @@ const DOCUMENT_FORMATS = [
 ];
 
 // eslint-disable-next-line no-control-regex -- Control characters identify binary data.
-const BINARY_CHARACTER = /[\u0000-\u0008\u000e-\u0019]/;
+const BINARY_CHARACTER = /[\u0000-\u0008\u000e-\u0019\u001b-\u001f]/;
 // eslint-disable-next-line no-control-regex -- U+001A is the DOS end-of-file marker.
 const INVISIBLE_CHARACTERS = /[\u001a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const REPLACEMENT_CHARACTER = '\ufffd';

@@ -40,6 +40,9 @@ function removeSpacesBeforeQuotedCells(line: string): string {
 
 /** Quotes that are not valid CSV are text. */
 function splitLine(line: string, delimiter: string): string[] {
+  if (!line.includes('"')) {
+    return line.split(delimiter);
+  }
   const {data, errors} = Papa.parse<string[]>(line, {delimiter, newline: '\n'});
   return errors.length === 0 ? data.flat() : line.split(delimiter);
 }

@@ -4,7 +4,7 @@ import {normalizeSearchText} from '../text';
 /** What one code, style name or category name refers to. */
 export interface StyleTerm {
   kind: 'code' | 'name' | 'category';
-  /** The name of a style with variants, such as Specialty IPA, refers to that style first and then to its variants. */
+  /** A name that also heads a group (Specialty IPA, Fruit Beer) refers to its own style first, then to the group. */
   styles: Style[];
 }
 
@@ -64,9 +64,10 @@ export function buildStyleIndex(styles: readonly Style[]): StyleIndex {
   }
   for (const style of styles) {
     const stylesWithCode = styles.filter(({code}) => code === style.code);
-    const variants = style.id === style.code ? stylesWithCode.filter(other => other !== style) : [];
+    const variants = style.id === style.code ? stylesWithCode : [];
+    const categoryStyles = styles.filter(({category}) => category === style.name);
     addTerm(style.code, {kind: 'code', styles: stylesWithCode});
-    addTerm(style.name, {kind: 'name', styles: [style, ...variants]});
+    addTerm(style.name, {kind: 'name', styles: [...new Set([style, ...variants, ...categoryStyles])]});
   }
   return {terms, wordsByStyle: new Map(styles.map(style => [style, readWordKeys(style.name)]))};
 }

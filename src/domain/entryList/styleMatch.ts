@@ -17,9 +17,17 @@ export interface StyleMatch {
 const MAX_TERM_COUNT = 4;
 const FIELD_SEPARATOR = /[\t\n,;|]| [-–—] /;
 
-/** In "29A Irish Stout with cherries", the second style is part of the declaration and contradicts nothing. */
-function isBaseStyleTerm(term: StyleTerm, candidates: readonly Style[]): boolean {
-  return candidates.some(style => style.acceptsBaseStyle) && term.styles.some(style => !style.acceptsBaseStyle);
+/** Whether `term` starts the special ingredients, as in "29A Irish Stout with cherries" or "25B, Belgian ale yeast". */
+function isDeclarationTerm(term: StyleTerm, candidates: readonly Style[]): boolean {
+  const isBaseStyle =
+    candidates.every(style => style.acceptsBaseStyle) && term.styles.some(style => !style.acceptsBaseStyle);
+  return term.kind === 'category' || isBaseStyle;
+}
+
+/** Extends `length` over the bracket or quote that closes "American IPA (21A)". */
+function splitText(text: string, length: number): Pick<StyleMatch, 'styleText' | 'remainder'> {
+  const endIndex = /^[)\]"”]/.test(text.slice(length)) ? length + 1 : length;
+  return {styleText: cleanFieldText(text.slice(0, endIndex)), remainder: cleanFieldText(text.slice(endIndex))};
 }
 
 function matchUnknownStyle(text: string, index: StyleIndex): StyleMatch {
@@ -43,32 +51,35 @@ export function matchStyle(sourceText: string, index: StyleIndex): StyleMatch {
 
   const terms = [firstTerm];
   let {styles: candidates, length} = firstTerm;
-  let isContradictory = false;
-  while (terms.length < MAX_TERM_COUNT && !isContradictory) {
+  while (terms.length < MAX_TERM_COUNT) {
     const term = findLeadingTerm(text.slice(length), index);
-    if (term === null) {
+    // A term inside a compound, as in "21A IPA-style hops", is part of the ingredients.
+    if (term === null || (term.kind === 'category' && /^-\p{L}/u.test(text.slice(length + term.length)))) {
       break;
     }
     const commonStyles = candidates.filter(style => term.styles.includes(style));
-    isContradictory = commonStyles.length === 0;
-    if (isContradictory && (term.kind === 'category' || isBaseStyleTerm(term, candidates))) {
-      isContradictory = false;
+    if (commonStyles.length === 0 && isDeclarationTerm(term, candidates)) {
       break;
     }
-    candidates = isContradictory ? [...candidates, ...term.styles] : commonStyles;
+    if (commonStyles.length === 0) {
+      const {styleText, remainder} = splitText(text, length + term.length);
+      // In "21A, Cream Ale yeast" the contradicting name may be part of the ingredients, so they keep it.
+      const isMidPhrase = /^ [\p{L}\d]/u.test(text.slice(length + term.length));
+      return {
+        isRecognized: true,
+        styleText,
+        style: null,
+        candidates: [...candidates, ...term.styles],
+        remainder: isMidPhrase ? splitText(text, length).remainder : remainder,
+      };
+    }
+    candidates = commonStyles;
     length += term.length;
     terms.push(term);
   }
 
-  // The bracket or quote that closes "American IPA (21A)" belongs to the style.
-  length += /^[)\]"”]/.test(text.slice(length)) ? 1 : 0;
-  const isNamed = terms.some(({kind}) => kind === 'name');
-  const style = !isContradictory && (isNamed || candidates.length === 1) ? (candidates[0] ?? null) : null;
-  return {
-    isRecognized: terms.some(({kind}) => kind !== 'category'),
-    styleText: cleanFieldText(text.slice(0, length)),
-    style,
-    candidates,
-    remainder: cleanFieldText(text.slice(length)),
-  };
+  const namedStyles = terms.flatMap(({kind, styles}) => (kind === 'name' ? styles.slice(0, 1) : []));
+  const style = candidates.length === 1 ? candidates[0] : namedStyles.find(named => candidates.includes(named));
+  const isRecognized = terms.some(({kind}) => kind !== 'category');
+  return {isRecognized, style: style ?? null, candidates, ...splitText(text, length)};
 }

@@ -3,7 +3,7 @@ import {cleanEntryNumber, cleanFieldText} from './fieldText';
 import type {ListRecord} from './records';
 import type {StyleIndex} from './styleIndex';
 import {matchStyle, type StyleMatch} from './styleMatch';
-import {isEntry, type EntryFields} from './typedEntry';
+import {hasTitleStart, type EntryFields} from './typedEntry';
 
 const CATEGORY_NUMBER = /^\d{1,2}\b/;
 const SUBCATEGORY_LETTER = /^[a-z](?=$|[\s.:)-])/i;
@@ -63,5 +63,6 @@ export function readTableEntry(record: ListRecord, columns: Columns, index: Styl
     variantMatch.style !== null &&
     variantMatch.style !== match.style;
   const fields = isVariantNamed ? {entryNumber, ...variantMatch} : {entryNumber, ...match, remainder: specialInfo};
-  return isEntry(fields) ? fields : null;
+  const isFooter = hasTitleStart(entryNumber) || (match.styleText === '' && cells.some(hasTitleStart));
+  return !isFooter && (match.isRecognized || /\d/.test(entryNumber)) ? fields : null;
 }
