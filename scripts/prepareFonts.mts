@@ -1,24 +1,29 @@
 // Regenerates src/pdf/fonts/ from Arimo and Adobe's Helvetica metrics.
 import {copyFileSync, readFileSync, writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
+import {fileURLToPath} from 'node:url';
+import {deflateRawSync} from 'node:zlib';
 import {Encodings, Font as StandardFont, FontNames} from '@pdf-lib/standard-fonts';
 import {create, type Font} from 'fontkit';
+import {format, resolveConfig} from 'prettier';
 
 const OUTPUT_DIRECTORY = new URL('../src/pdf/fonts/', import.meta.url);
 
 /** Inclusive code point ranges. Code points that Arimo lacks are skipped. */
 const UNICODE_RANGES = [
   [0x0020, 0x007e], // Basic Latin
-  [0x00a0, 0x036f], // Latin supplements, IPA, modifier letters, combining marks
-  [0x0370, 0x052f], // Greek, Cyrillic
+  [0x00a0, 0x02dd], // Latin supplements, IPA (which holds African and Azerbaijani letters), spacing accents
+  [0x0300, 0x0333], // Combining marks
+  [0x0370, 0x0482], // Greek, Cyrillic
+  [0x048a, 0x052f],
   [0x1e00, 0x1fff], // Latin Extended Additional (Vietnamese), polytonic Greek
   [0x2010, 0x2027], // Punctuation
   [0x2030, 0x2044],
-  [0x2070, 0x20bf], // Superscripts, subscripts, currencies
+  [0x2070, 0x208e], // Superscripts, subscripts
+  [0x20a0, 0x20bf], // Currencies
   [0x2100, 0x2195], // Letterlike symbols, fractions, arrows
   [0x2200, 0x2265], // Mathematical operators
   [0x2c60, 0x2c7f], // Latin Extended-C
-  [0xa720, 0xa7ff], // Latin Extended-D
 ] as const;
 
 const {resolve} = createRequire(import.meta.url);
@@ -27,8 +32,9 @@ function openArimo(variant: string): Font {
   return create(readFileSync(resolve(`@expo-google-fonts/arimo/${variant}/Arimo_${variant}.ttf`))) as Font;
 }
 
-function writeJson(fileName: string, value: unknown): void {
-  writeFileSync(new URL(fileName, OUTPUT_DIRECTORY), `${JSON.stringify(value)}\n`);
+async function writeJson(fileName: string, value: unknown): Promise<void> {
+  const filepath = fileURLToPath(new URL(fileName, OUTPUT_DIRECTORY));
+  writeFileSync(filepath, await format(JSON.stringify(value), {...(await resolveConfig(filepath)), filepath}));
 }
 
 const regular = openArimo('400Regular');
@@ -67,11 +73,11 @@ function buildFontProgram(font: Font): object {
     descent: scaleFontUnits(font, font.descent),
     capHeight: scaleFontUnits(font, font.capHeight),
     glyphIds,
-    trueTypeBase64: Buffer.from(subset.encode()).toString('base64'),
+    deflatedBase64: deflateRawSync(subset.encode(), {level: 9}).toString('base64'),
   };
 }
 
-writeJson('metrics.json', {
+await writeJson('metrics.json', {
   characters: String.fromCodePoint(...codePoints),
   winAnsiCodes: Object.fromEntries(
     codePoints.flatMap(codePoint => {
@@ -81,5 +87,5 @@ writeJson('metrics.json', {
   ),
   widths: {regular: listWidths(regular, FontNames.Helvetica), bold: listWidths(bold, FontNames.HelveticaBold)},
 });
-writeJson('arimo.json', {regular: buildFontProgram(regular), bold: buildFontProgram(bold)});
+await writeJson('arimo.json', {regular: buildFontProgram(regular), bold: buildFontProgram(bold)});
 copyFileSync(resolve('@expo-google-fonts/arimo/LICENSE_FONT'), new URL('LICENSE', OUTPUT_DIRECTORY));

@@ -29,6 +29,8 @@ const SECTIONS: Scoresheet['sections'] = {
   },
 };
 
+export const CYRILLIC_SAMPLE = 'Умеренный аромат хмеля с нотами цитрусов и хвои, лёгкая солодовая сладость.';
+
 /** Returns `length` characters of `sample`, repeated, ending in a period. */
 export function buildProse(length: number, sample = SECTIONS.flavor.comment): string {
   return length === 0 ? '' : `${''.padEnd(length - 1, `${sample} `)}.`;

@@ -11,7 +11,7 @@ const FIELD_FONT_SIZE_STEP = 0.5;
 const FIELD_LINE_SPACING = 1.18;
 
 export const CHECKBOX_SIZE = 7;
-export const EMPTY_VALUE = '–';
+const EMPTY_VALUE = '–';
 export const LABEL_STYLE: TextStyle = {fontSize: 6.5, fontWeight: 'regular', grayLevel: MUTED_GRAY};
 
 /** Commands of variable height. `bottom` is the y coordinate that the next block is placed from. */

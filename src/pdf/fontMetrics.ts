@@ -1,7 +1,7 @@
 import metrics from './fonts/metrics.json';
 import type {FontWeight, TextStyle} from './page';
 
-const UNITS_PER_EM = 1000;
+export const UNITS_PER_EM = 1000;
 
 /** Maps each printable character to its index in the tables of fonts/. */
 const CHARACTER_INDEXES = new Map(Array.from(metrics.characters, (character, index) => [character, index]));

@@ -1,14 +1,22 @@
 import {strToU8} from 'fflate';
+import {concatBytes} from './bytes';
+import {isLoneSurrogate} from './printableText';
 
 /** The second line's four bytes above 127 mark the file as binary. */
 const FILE_HEADER = '%PDF-1.4\n%ÿÿ\n';
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns the UTF-16BE code units of `text` as hexadecimal digits. */
 export function encodeUtf16Hex(text: string): string {
-  return text
+  return Array.from(text, character => (isLoneSurrogate(character) ? REPLACEMENT_CHARACTER : character))
+    .join('')
     .split('')
     .map(codeUnit => formatHex16(codeUnit.charCodeAt(0)))
     .join('');
+}
+
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
 }
 
 export function formatHex16(value: number): string {
@@ -51,14 +59,7 @@ export class PdfFile {
     const size = this.objects.length + 1;
     const trailer = `<</Size ${size}/Root ${catalogReference}/Info ${infoReference}>>`;
     appendChunk(strToU8(`xref\n0 ${size}\n${crossReferences}trailer\n${trailer}\nstartxref\n${byteLength}\n%%EOF\n`));
-
-    const bytes = new Uint8Array(byteLength);
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return concatBytes(chunks);
   }
 
   private addChunks(chunks: Uint8Array[]): string {
@@ -70,6 +71,6 @@ export class PdfFile {
 
 export interface PdfFont {
   reference: string;
-  /** Returns `text` as a PDF string in the font's encoding. */
-  encodeText: (text: string) => string;
+  /** Returns the operators that show `text` at the current point. */
+  showText: (text: string, fontSize: number) => string;
 }

@@ -13,6 +13,10 @@ const NON_ASCII_SEQUENCE = new RegExp(
   'g',
 );
 
+export function isLoneSurrogate(character: string): boolean {
+  return /^[\ud800-\udfff]$/.test(character);
+}
+
 function filterText(text: string): {printableText: string; unprintableSequences: string[]} {
   const unprintableSequences: string[] = [];
   if (!NON_ASCII_CHARACTER.test(text)) {

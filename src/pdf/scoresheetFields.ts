@@ -7,20 +7,10 @@ import {toPrintableText} from './printableText';
 const JUDGE_ID_WIDTH = 56;
 const RANK_OFFSET = 62;
 
-export const FIELD_LABELS = {
-  judgeName: 'Judge',
-  judgeId: 'Judge ID',
-  judgeRank: 'Rank',
-  judgeEmail: 'E-mail',
-  styleLabel: 'Style (2021 guidelines)',
-  specialInfo: 'Special ingredients',
-  bottleNotes: 'Bottle inspection',
-} as const;
-
 /** The rank is beside the ID if it fits there on one line, and under it otherwise. */
 function drawIdAndRank(sheet: Scoresheet, x: number, top: number, width: number): Block {
-  const id = drawField({label: FIELD_LABELS.judgeId, value: sheet.judgeId}, x, top, JUDGE_ID_WIDTH);
-  const rankField = {label: FIELD_LABELS.judgeRank, value: sheet.judgeRank, preferredLineCount: 4};
+  const id = drawField({label: 'Judge ID', value: sheet.judgeId}, x, top, JUDGE_ID_WIDTH);
+  const rankField = {label: 'Rank', value: sheet.judgeRank, preferredLineCount: 4};
   const rank =
     measureText(toPrintableText(sheet.judgeRank), FIELD_VALUE_STYLE) <= width - RANK_OFFSET
       ? drawField(rankField, x + RANK_OFFSET, top, width - RANK_OFFSET)
@@ -29,18 +19,18 @@ function drawIdAndRank(sheet: Scoresheet, x: number, top: number, width: number)
 }
 
 export function drawJudgeFields(sheet: Scoresheet, x: number, top: number, width: number): Block {
-  const name = drawField({label: FIELD_LABELS.judgeName, value: sheet.judgeName, isBold: true}, x, top, width);
+  const name = drawField({label: 'Judge', value: sheet.judgeName, isBold: true}, x, top, width);
   const idAndRank = drawIdAndRank(sheet, x, name.bottom, width);
-  const email = drawField({label: FIELD_LABELS.judgeEmail, value: sheet.judgeEmail}, x, idAndRank.bottom, width);
+  const email = drawField({label: 'E-mail', value: sheet.judgeEmail}, x, idAndRank.bottom, width);
   return {commands: [...name.commands, ...idAndRank.commands, ...email.commands], bottom: email.bottom};
 }
 
 export function drawEntryFields(sheet: Scoresheet, x: number, top: number, width: number): Block {
-  const style = drawField({label: FIELD_LABELS.styleLabel, value: sheet.styleLabel, isBold: true}, x, top, width);
-  const specialInfoField = {label: FIELD_LABELS.specialInfo, value: sheet.specialInfo, preferredLineCount: 5};
+  const style = drawField({label: 'Style (2021 guidelines)', value: sheet.styleLabel, isBold: true}, x, top, width);
+  const specialInfoField = {label: 'Special ingredients', value: sheet.specialInfo, preferredLineCount: 5};
   const specialInfo = drawField(specialInfoField, x, style.bottom, width);
   const bottleField = {
-    label: FIELD_LABELS.bottleNotes,
+    label: 'Bottle inspection',
     value: `${sheet.isBottleAcceptable ? 'Acceptable.' : ''} ${sheet.bottleNotes ?? ''}`,
     preferredLineCount: 3,
     indent: CHECKBOX_SIZE + 4,

@@ -1,6 +1,6 @@
 import type {PaperSize, Scoresheet} from '../domain/scoresheet';
 import type {Section} from '../domain/sections';
-import {CHECKBOX_SIZE, createTextStyle, drawCheckbox, drawRule, drawText, LABEL_STYLE} from './drawing';
+import {CHECKBOX_SIZE, createTextStyle, drawCheckbox, drawRule, drawText, getRightEdge, LABEL_STYLE} from './drawing';
 import {type Box, type DrawCommand, HORIZONTAL_MARGIN, type Page, PAGE_SIZES, VERTICAL_MARGIN} from './page';
 import {drawTitle, HEAVY_RULE_THICKNESS} from './pageHeader';
 import {drawEntryFields, drawJudgeFields} from './scoresheetFields';
@@ -14,6 +14,8 @@ const FIELDS_BOTTOM_PADDING = 12;
 const FOOTER_HEIGHT = 69;
 const FOOTER_TOP_PADDING = 10;
 const TOTAL_WIDTH = 130;
+/** In a shorter checkbox row, the reference is beside the label instead of under it. */
+const MIN_TWO_LINE_ROW_HEIGHT = 18;
 /** The most height that the comments give up so that the rules of both columns align. */
 const MAX_ALIGNMENT_HEIGHT = 36;
 
@@ -27,11 +29,12 @@ function drawDescriptorCheckboxes(checkboxes: Scoresheet['checkboxes'], {x, y, w
     drawText('Descriptors perceived', x, y + 14, createTextStyle(9, 'bold')),
     ...checkboxes.flatMap(({label, reference, isChecked}, index) => {
       const baseline = firstBaseline + index * rowHeight;
-      return [
-        drawCheckbox(x, baseline, isChecked),
-        drawText(label, textX, baseline, createTextStyle(8, 'bold')),
-        drawText(reference, textX, baseline + 8.5, LABEL_STYLE),
-      ];
+      const labelText = drawText(label, textX, baseline, createTextStyle(8, 'bold'));
+      const referenceText =
+        rowHeight < MIN_TWO_LINE_ROW_HEIGHT
+          ? drawText(reference, getRightEdge(labelText) + 4, baseline, LABEL_STYLE)
+          : drawText(reference, textX, baseline + 8.5, LABEL_STYLE);
+      return [drawCheckbox(x, baseline, isChecked), labelText, referenceText];
     }),
   ];
 }

@@ -1,12 +1,11 @@
 import type {PaperSize, Scoresheet} from '../domain/scoresheet';
 import {SECTION_LABELS, SECTIONS} from '../domain/sections';
 import {joinWords} from '../domain/text';
-import {listUnprintableSequences} from './printableText';
+import {isLoneSurrogate, listUnprintableSequences} from './printableText';
 import {layOutScoresheet} from './scoresheetLayout';
 
 /** A comment in an unsupported script would otherwise list hundreds of characters. */
 const MAX_LISTED_SEQUENCES = 20;
-const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 
 function listTextFields(sheet: Scoresheet): [name: string, text: string | null][] {
   return [
@@ -29,7 +28,7 @@ function listTextFields(sheet: Scoresheet): [name: string, text: string | null][
 function formatSequences(sequences: string[]): string {
   const names = sequences
     .slice(0, MAX_LISTED_SEQUENCES)
-    .map(sequence => (LONE_SURROGATE.test(sequence) ? 'a damaged character' : sequence));
+    .map(sequence => (isLoneSurrogate(sequence) ? 'a damaged character' : sequence));
   const unlistedCount = sequences.length - names.length;
   return joinWords([...new Set(names), ...(unlistedCount > 0 ? [`${unlistedCount} more`] : [])]);
 }

@@ -14,6 +14,7 @@ import {
 } from './drawing';
 import {type DrawCommand, HORIZONTAL_MARGIN, type Page, PAGE_SIZES, VERTICAL_MARGIN} from './page';
 import {drawField, drawTitle} from './pageHeader';
+import {listUnprintableSequences} from './printableText';
 
 const COLUMN_GAP = 8;
 const FOOTER_HEIGHT = 14;
@@ -107,12 +108,20 @@ function drawRow(row: FlightSummaryRow, columns: Columns, top: number): Block {
   };
 }
 
+/** The summary has no Review step to warn on, so the page itself reports characters that have no glyph. */
+function buildFootnote({subtitle, judgeName, coJudgeName, rows}: FlightSummary): string {
+  const text = [subtitle, judgeName, coJudgeName, ...rows.map(row => row.entryNumber)].join(' ');
+  const omissionNote = listUnprintableSequences(text).length > 0 ? ' Some characters could not be printed.' : '';
+  return `Ranked by consensus score where there is one, otherwise by total.${omissionNote}`;
+}
+
 /** Lays out the ranking on as many pages as it needs, each with the header and the column headings. */
 export function layOutFlightSummary(summary: FlightSummary, paperSize: PaperSize): Page[] {
   const {width, height} = PAGE_SIZES[paperSize];
   const columns = getColumns(width);
   const header = drawPageHeader(summary, columns, width);
   const footerY = height - VERTICAL_MARGIN - 2;
+  const footnote = drawText(buildFootnote(summary), columns.rank, footerY, LABEL_STYLE);
 
   let rowCommands: DrawCommand[] = [];
   const rowCommandsByPage = [rowCommands];
@@ -134,7 +143,7 @@ export function layOutFlightSummary(summary: FlightSummary, paperSize: PaperSize
     commands: [
       ...header.commands,
       ...commands,
-      drawText('Ranked by consensus score where there is one, otherwise by total.', columns.rank, footerY, LABEL_STYLE),
+      footnote,
       drawRightAlignedText(`Page ${index + 1} of ${rowCommandsByPage.length}`, columns.end, footerY, LABEL_STYLE),
     ],
   }));

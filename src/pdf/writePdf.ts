@@ -1,14 +1,10 @@
 import {strToU8} from 'fflate';
 import {addEmbeddedFont} from './embeddedFont';
 import type {DrawCommand, FontWeight, Page} from './page';
-import {encodeUtf16Hex, PdfFile, type PdfFont} from './pdfFile';
+import {encodeUtf16Hex, PdfFile, type PdfFont, roundCoordinate} from './pdfFile';
 import {addStandardFont, isWinAnsiText} from './standardFont';
 
 type Fonts = Record<FontWeight, PdfFont>;
-
-function roundCoordinate(value: number): number {
-  return Math.round(value * 100) / 100;
-}
 
 /** If any character is outside WinAnsi, all text uses the embedded font, so a document never mixes typefaces. */
 function addFonts(file: PdfFile, pages: readonly Page[]): Fonts {
@@ -29,7 +25,7 @@ function serializeCommand(command: DrawCommand, pageHeight: number, fonts: Fonts
   if (command.type === 'text') {
     const {fontWeight, fontSize, grayLevel, text} = command;
     const y = roundCoordinate(pageHeight - command.y);
-    return `BT ${grayLevel} g/${fontWeight} ${fontSize} Tf ${x} ${y} Td${fonts[fontWeight].encodeText(text)}Tj ET`;
+    return `BT ${grayLevel} g/${fontWeight} ${fontSize} Tf ${x} ${y} Td${fonts[fontWeight].showText(text, fontSize)} ET`;
   }
   const {width, height, grayLevel, strokeWidth} = command;
   const y = roundCoordinate(pageHeight - command.y - height);
