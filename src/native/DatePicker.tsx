@@ -2,16 +2,13 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {Button, Modal, Platform, ScrollView, View} from 'react-native';
 import {StyleSheet, useUnistyles} from 'react-native-unistyles';
+import {getLocalDate} from '../domain/calendarDate';
 import type {DatePickerProps} from '../services';
 import {RADII, SPACING} from '../theme/tokens';
 
 /** Both pickers work in the device's time zone. Noon exists on every day, whatever the daylight saving rules. */
 function parseLocalDate(date: string): Date {
   return new Date(`${date}T12:00:00`);
-}
-
-function formatLocalDate(date: Date): string {
-  return new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
 }
 
 // The library's component reopens the dialog, and resets its selection, whenever a handler's identity changes.
@@ -23,7 +20,7 @@ function AndroidDatePicker({date, onSelect, onDismiss}: DatePickerProps): null {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseLocalDate(date),
-      onValueChange: (_event, value) => handleSelect(formatLocalDate(value)),
+      onValueChange: (_event, value) => handleSelect(getLocalDate(value)),
       onDismiss: () => handleDismiss(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');
@@ -50,7 +47,7 @@ function IosDatePicker({date, onSelect, onDismiss}: DatePickerProps): ReactEleme
           />
           <View style={styles.buttons}>
             <Button title="Cancel" color={link} onPress={onDismiss} />
-            <Button title="Done" color={link} onPress={() => onSelect(formatLocalDate(value))} />
+            <Button title="Done" color={link} onPress={() => onSelect(getLocalDate(value))} />
           </View>
         </View>
       </ScrollView>

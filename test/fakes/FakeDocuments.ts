@@ -1,3 +1,4 @@
+import {basename} from 'node:path/posix';
 import type {DeliveryResult, DocumentService, PickResult, StoredFile} from '../../src/services';
 import type {FakeFiles} from './FakeFiles';
 
@@ -42,6 +43,6 @@ export class FakeDocuments implements DocumentService {
   private readFile(file: StoredFile): DeliveredFile {
     const bytes = this.files.bytesByPath.get(file.path);
     if (!bytes) throw new Error(`No file exists at path "${file.path}".`);
-    return {...file, name: file.path.slice(file.path.lastIndexOf('/') + 1), bytes};
+    return {...file, name: basename(file.path), bytes};
   }
 }

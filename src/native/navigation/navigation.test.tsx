@@ -113,7 +113,7 @@ test('navigate to an open route and a new one closes the modals and screens betw
 test('a push waits until the preceding dismissal has finished', async () => {
   await startNavigation();
   await navigate(FLIGHT_DETAIL, ENTRY_SETUP);
-  let finishDismissal = (_id: string) => {};
+  let finishDismissal: (componentId: string) => void = () => {};
   jest.spyOn(Navigation, 'dismissModal').mockReturnValue(new Promise(resolve => (finishDismissal = resolve)));
   const push = jest.spyOn(Navigation, 'push');
 

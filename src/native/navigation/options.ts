@@ -56,7 +56,7 @@ export const DEFAULT_OPTIONS: Options = {
   },
   modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
   // The back button then sends an event, which goes through the close guard.
-  hardwareBackButton: {dismissModalOnPress: false, bottomTabsOnPress: 'first'},
+  hardwareBackButton: {dismissModalOnPress: false},
 };
 
 function createButton(id: string, label: string, icon?: ImageRequireSource): OptionsTopBarButton {
@@ -73,6 +73,8 @@ export function createScreenOptions(definition: ScreenDefinition): Options {
         topBar: {title, largeTitle: {visible: true}},
         bottomTabs: {visible: true, drawBehind: false},
         navigationBar: {drawBehind: false, backgroundColor: getColorPair('surface')},
+        // The library does not read this option from the defaults.
+        hardwareBackButton: {bottomTabsOnPress: 'first'},
       };
     case 'push':
       return {topBar: {title, backButton: {accessibilityLabel: BACK_LABEL}}, bottomTabs: {visible: false}};
