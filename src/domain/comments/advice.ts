@@ -1,10 +1,9 @@
-import type {Assessment} from '../assessment';
 import type {Evaluation} from '../evaluation';
 import {listCauses} from './causes';
-import {listFineTuningCauses} from './fineTuning';
+import {listFineTuning} from './fineTuning';
 import {formatOverallNouns} from './nouns';
 import {fillTemplate} from './template';
-import {TEMPLATE_SETS} from './templateSets';
+import {createWriter} from './writer';
 
 export interface Advice {
   /** The same in both table positions. */
@@ -12,30 +11,25 @@ export interface Advice {
   text: string;
 }
 
-/** Offered for every beer without a deduction, since they depend on no answer. */
-const GENERAL_ADVICE_IDS = ['tune.comparison', 'tune.packaging'];
-
-function buildAdvice({position}: Evaluation, id: string, assessments: readonly Assessment[]): Advice {
-  const [templateId = id] = id.split(':');
-  const template = TEMPLATE_SETS[position].advice[templateId];
-  if (template === undefined) {
-    throw new Error(`template set ${position} has no advice for id "${id}"`);
-  }
-  return {id, text: fillTemplate(template, {nouns: formatOverallNouns(assessments.map(({descriptor}) => descriptor))})};
-}
-
 /** Returns one piece of advice for each cause of a deduction, most costly first, or fine-tuning if there is none. */
 export function listAdvice(evaluation: Evaluation): Advice[] {
-  const {assessments} = evaluation;
-  if (assessments.length === 0) {
+  if (evaluation.assessments.length === 0) {
     return [];
   }
-  const causes = listCauses(assessments);
-  const isClean = causes.length === 0;
-  return [
-    ...(isClean ? listFineTuningCauses(assessments) : causes).map(cause =>
-      buildAdvice(evaluation, cause.adviceId, cause.assessments),
-    ),
-    ...(isClean ? GENERAL_ADVICE_IDS : []).map(id => buildAdvice(evaluation, id, [])),
-  ];
+  const {style, position} = evaluation;
+  const writer = createWriter(evaluation, 'overall');
+  const causes = listCauses(evaluation);
+  return (causes.length > 0 ? causes : listFineTuning(evaluation)).map(({adviceId, assessments}) => {
+    const [templateId = adviceId] = adviceId.split(':');
+    const template = writer.advice[templateId];
+    if (template === undefined) {
+      throw new Error(`template set ${position} has no advice for id "${adviceId}"`);
+    }
+    const text = fillTemplate(template, {
+      nouns: formatOverallNouns(assessments.map(({descriptor}) => descriptor)),
+      style: style.baseStyleName ?? style.name,
+      opener: writer.adviceOpeners && writer.fillVariant(writer.adviceOpeners),
+    });
+    return {id: adviceId, text};
+  });
 }

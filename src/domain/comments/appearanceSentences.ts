@@ -1,6 +1,7 @@
 import type {Assessment} from '../assessment';
 import {joinWords} from '../text';
-import {getLabel, isUnremarkable, writeClause, type AssessmentsByKey} from './clauseSentences';
+import {formatClauseSuffix, isUnremarkable, writeClause, type AssessmentsByKey} from './clauseSentences';
+import {getLabel} from './nouns';
 import {isAbsent} from './remark';
 import {fillTemplate, type Slots} from './template';
 import type {ClauseKey} from './templateSet';
@@ -41,12 +42,11 @@ function writeFoam(writer: Writer, answers: AssessmentsByKey, foamParts: Assessm
     return writeClause(writer, answers, 'retention', slots);
   }
   const foamSlots = {...slots, adjectives: foamParts.map(getLabel).join(' and ')};
-  return isUnremarkable(retention)
-    ? [buildSentence(writer.fillVariant(foamAndRetention, foamSlots), listIds([...foamParts, retention]))]
-    : [
-        buildSentence(writer.fillVariant(foam, foamSlots), listIds(foamParts)),
-        ...writeClause(writer, answers, 'retention', slots),
-      ];
+  if (retention === undefined) {
+    return [buildSentence(writer.fillVariant(foam, foamSlots), listIds(foamParts))];
+  }
+  const text = writer.fillVariant(foamAndRetention, foamSlots) + formatClauseSuffix(writer, retention, 'retention');
+  return [buildSentence(text, listIds([...foamParts, retention]))];
 }
 
 /** Describes the beer, then its head. An attribute with a remark leaves the description for a sentence of its own. */

@@ -1,4 +1,6 @@
 import type {Assessment} from '../assessment';
+import type {Evaluation} from '../evaluation';
+import type {StyleProfile} from '../style';
 import {getAdviceId} from './adviceIds';
 import {groupItems, type Group} from './groupItems';
 
@@ -8,8 +10,19 @@ export interface Cause {
   assessments: Group<Assessment>;
 }
 
-export function groupByAdvice(assessments: readonly Assessment[]): Cause[] {
-  return groupItems(assessments, getAdviceId).map(group => ({adviceId: getAdviceId(group[0]), assessments: group}));
+/** For an advice id, the more specific ids that give the same remedy and so absorb it. */
+const ABSORBING_ADVICE_IDS: Partial<Record<string, readonly string[]>> = {
+  'esters.tooLow': ['banana.tooLow'],
+  'esters.tooHigh': ['banana.tooHigh', 'banana.outOfPlace'],
+};
+
+export function groupByAdvice(assessments: readonly Assessment[], style: StyleProfile): Cause[] {
+  const ids = new Set(assessments.map(assessment => getAdviceId(assessment, style)));
+  const getCauseId = (assessment: Assessment): string => {
+    const id = getAdviceId(assessment, style);
+    return ABSORBING_ADVICE_IDS[id]?.find(absorbingId => ids.has(absorbingId)) ?? id;
+  };
+  return groupItems(assessments, getCauseId).map(group => ({adviceId: getCauseId(group[0]), assessments: group}));
 }
 
 function sumDeductionTenths({assessments}: Cause): number {
@@ -17,8 +30,9 @@ function sumDeductionTenths({assessments}: Cause): number {
 }
 
 /** Returns the causes of all deductions, most costly first. */
-export function listCauses(assessments: readonly Assessment[]): Cause[] {
-  return groupByAdvice(assessments.filter(({deductionTenths}) => deductionTenths > 0)).sort(
+export function listCauses({assessments, style}: Evaluation): Cause[] {
+  const deductions = assessments.filter(({deductionTenths}) => deductionTenths > 0);
+  return groupByAdvice(deductions, style).sort(
     (first, second) => sumDeductionTenths(second) - sumDeductionTenths(first),
   );
 }

@@ -1,5 +1,5 @@
 import type {Assessment} from '../assessment';
-import {getScaleLabel} from '../scales';
+import {getLabel} from './nouns';
 import {getRemark, isAbsent} from './remark';
 import type {Slots, Variants} from './template';
 import type {ClauseKey} from './templateSet';
@@ -8,13 +8,16 @@ import {buildSentence, type Sentence, type Writer} from './writer';
 /** The answers of one section to built-in descriptors, by descriptor key. */
 export type AssessmentsByKey = Partial<Record<string, Assessment>>;
 
-export function getLabel({scale, value}: Assessment): string {
-  return getScaleLabel(scale, value);
-}
-
 /** Whether `assessment` is an answer that can share a sentence, because it needs no remark and no negation. */
 export function isUnremarkable(assessment: Assessment | undefined): assessment is Assessment {
   return assessment !== undefined && getRemark(assessment) === null && !isAbsent(assessment);
+}
+
+/** Returns the remark on `assessment` as the end of a sentence, or '' if it has none. */
+export function formatClauseSuffix(writer: Writer, assessment: Assessment, key: ClauseKey): string {
+  const {clauses, clauseSuffixes} = writer.sections;
+  const remark = getRemark(assessment);
+  return remark === null ? '' : writer.fillVariant({...clauseSuffixes, ...clauses[key]}[remark]);
 }
 
 /** States the attribute `key` in a sentence of its own, or returns no sentence if it is unanswered. */
@@ -25,10 +28,8 @@ export function writeClause(writer: Writer, answers: AssessmentsByKey, key: Clau
   }
   const templates = writer.sections.clauses[key];
   const label = getLabel(assessment);
-  const remark = getRemark(assessment);
   const clause = writer.fillVariant(templates.clauseByLabel?.[label] ?? templates.clause, {...slots, label});
-  const suffix = remark === null ? '' : writer.fillVariant({...writer.sections.clauseSuffixes, ...templates}[remark]);
-  return [buildSentence(clause + suffix, [assessment.descriptor.id])];
+  return [buildSentence(clause + formatClauseSuffix(writer, assessment, key), [assessment.descriptor.id])];
 }
 
 /** States two attributes with `variants`, whose slots are named by their keys, or else one sentence each. */

@@ -1,8 +1,8 @@
 import type {Assessment} from '../assessment';
-import {getScaleLabel} from '../scales';
 import {joinWords} from '../text';
 import type {Finding} from './findings';
 import {groupItems, type Group} from './groupItems';
+import {getLabel} from './nouns';
 import {fillTemplate, joinPhrases, type Slots, type Variants} from './template';
 import {buildSentence, type Sentence, type Writer} from './writer';
 
@@ -23,29 +23,24 @@ function isPlural(group: Group<Finding>): boolean {
   return group.length > 1 || group[0].assessment.descriptor.group === 'esters';
 }
 
-function getLevel({scale, value}: Assessment): string {
-  return getScaleLabel(scale, value);
-}
-
 function listDescriptorIds(group: Group<Finding>): string[] {
   return group.flatMap(({descriptorIds}) => descriptorIds);
 }
 
-/** Findings share a sentence when one intensity and one remark are true of them all. */
+/** Findings share a sentence when one intensity and one remark are true of them all and none holds a list itself. */
 function groupFindings(findings: readonly Finding[], maxSize: number): Group<Finding>[] {
-  return groupItems(
-    findings,
-    finding =>
-      finding.details.length > 0 ? finding : `${finding.assessment.value} ${finding.remark} ${isCustom(finding)}`,
-    maxSize,
-  );
+  const getKey = (finding: Finding): unknown =>
+    finding.details.length > 0 || finding.noun.includes(' and ')
+      ? finding
+      : `${finding.assessment.value} ${finding.remark} ${isCustom(finding)}`;
+  return groupItems(findings, getKey, maxSize);
 }
 
 function formatDetails(writer: Writer, details: readonly Assessment[]): string {
   const sortedDetails = [...details].sort((first, second) => second.value - first.value);
   const phrases = groupItems(sortedDetails, ({value}) => value).map(group =>
     fillTemplate(writer.sections.detail, {
-      level: getLevel(group[0]),
+      level: getLabel(group[0]),
       terms: joinWords(group.map(({descriptor}) => descriptor.term)),
     }),
   );
@@ -53,7 +48,7 @@ function formatDetails(writer: Writer, details: readonly Assessment[]): string {
 }
 
 function buildSlots(group: Group<Finding>, nouns: readonly string[]): Slots {
-  const level = getLevel(group[0].assessment);
+  const level = getLabel(group[0].assessment);
   return {
     level,
     nouns: joinPhrases(nouns),

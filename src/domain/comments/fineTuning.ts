@@ -1,50 +1,64 @@
 import type {Assessment} from '../assessment';
-import {groupByAdvice, type Cause} from './causes';
-import {groupItems} from './groupItems';
+import type {Evaluation} from '../evaluation';
+import {groupByAdvice} from './causes';
 import {isOffStyle} from './remark';
 
-/** The answers that are worth adjusting at one end of the style's range, in order of priority. */
-const TUNABLE_BOUNDS: readonly [key: string, bound: 'min' | 'max'][] = [
-  ['sourness', 'min'],
-  ['hops', 'min'],
-  ['malt', 'min'],
-  ['warmth', 'max'],
-  ['astringency', 'max'],
-  ['finish', 'max'],
-  ['retention', 'min'],
-  ['bitterness', 'min'],
-  ['carbonation', 'min'],
-  ['body', 'min'],
-];
-
-const MAX_BOUND_ADVICE_COUNT = 2;
-
-/** The lowest value worth raising or lowering: below it the style treats the attribute as incidental. */
-const MIN_TUNABLE_VALUE = 2;
-
-function isAtBound({range, value, appropriate}: Assessment, bound: 'min' | 'max'): boolean {
-  return (
-    appropriate === null &&
-    range !== null &&
-    range.min < range.max &&
-    range[bound] === value &&
-    value >= MIN_TUNABLE_VALUE
-  );
+export interface Suggestion {
+  adviceId: string;
+  /** The answers that the advice names. */
+  assessments: readonly Assessment[];
 }
 
-/** Returns what could still improve a beer whose `assessments` have no deduction. */
-export function listFineTuningCauses(assessments: readonly Assessment[]): Cause[] {
-  const toleratedFaults = assessments.filter(
-    ({descriptor, value, appropriate, range}) =>
-      descriptor.kind === 'fault' && value > 0 && appropriate === null && range?.min === 0,
-  );
-  const boundCauses = TUNABLE_BOUNDS.flatMap(([key, bound]) => {
-    const matches = assessments.filter(assessment => assessment.descriptor.key === key && isAtBound(assessment, bound));
-    return groupItems(matches, () => key).map(group => ({adviceId: `tune.${key}`, assessments: group}));
-  });
+type Predicate = (assessment: Assessment) => boolean;
+
+const MAX_ADJUSTMENT_COUNT = 2;
+
+/** Matches `key` at one end of the style's range. Below `minValue` the attribute is too incidental to adjust. */
+function matchBound(key: string, bound: 'min' | 'max', minValue: number): Predicate {
+  return ({descriptor, range, value}) =>
+    descriptor.key === key && range !== null && range.min < range.max && range[bound] === value && value >= minValue;
+}
+
+/** Changes to the recipe or process, by advice id, in order of priority. */
+const ADJUSTMENT_RULES: Record<string, Predicate> = {
+  'tune.tolerated_fault': ({descriptor, value, range}) => descriptor.kind === 'fault' && value > 0 && range?.min === 0,
+  'tune.sourness': matchBound('sourness', 'min', 2),
+  'tune.hops': matchBound('hops', 'min', 2),
+  'tune.malt': matchBound('malt', 'min', 2),
+  'tune.warmth': matchBound('warmth', 'max', 2),
+  'tune.astringency': matchBound('astringency', 'max', 1),
+  'tune.finish': matchBound('finish', 'max', 2),
+  'tune.retention': matchBound('retention', 'min', 1),
+  'tune.bitterness': matchBound('bitterness', 'min', 2),
+  'tune.carbonation': matchBound('carbonation', 'min', 1),
+  'tune.body': matchBound('body', 'min', 2),
+};
+
+/** How to keep what the beer has, by advice id. The first match applies. */
+const STORAGE_RULES: Record<string, Predicate> = {
+  'tune.brett_aging': ({descriptor, value}) => descriptor.key === 'brett' && value >= 2,
+  'tune.wood_aging': ({descriptor, value}) => descriptor.key === 'oak' && value >= 2,
+  'tune.fresh_hops': ({descriptor, value}) => descriptor.key === 'hops' && value >= 3,
+  'tune.fresh_ingredient': ({descriptor, value}) => descriptor.group === 'ingredients' && value >= 3,
+  'tune.aging': ({descriptor, value}) => descriptor.key === 'warmth' && value >= 2,
+  'tune.fresh_esters': ({descriptor, value}) => descriptor.key === 'banana' && value >= 2,
+};
+
+function applyRules(rules: Record<string, Predicate>, assessments: readonly Assessment[]): Suggestion[] {
+  return Object.entries(rules)
+    .map(([adviceId, isMatch]) => ({adviceId, assessments: assessments.filter(isMatch)}))
+    .filter(suggestion => suggestion.assessments.length > 0);
+}
+
+/** Returns what could still improve a beer without a deduction. */
+export function listFineTuning({assessments, style}: Evaluation): Suggestion[] {
+  // What the judge approved explicitly needs no adjustment.
+  const adjustable = assessments.filter(({appropriate}) => appropriate === null);
+  const [storage = {adviceId: 'tune.packaging', assessments: []}] = applyRules(STORAGE_RULES, assessments);
   return [
-    ...groupByAdvice(assessments.filter(isOffStyle)),
-    ...groupItems(toleratedFaults, () => null).map(group => ({adviceId: 'tune.tolerated_fault', assessments: group})),
-    ...boundCauses.slice(0, MAX_BOUND_ADVICE_COUNT),
+    ...groupByAdvice(assessments.filter(isOffStyle), style),
+    ...applyRules(ADJUSTMENT_RULES, adjustable).slice(0, MAX_ADJUSTMENT_COUNT),
+    storage,
+    ...(style.isOpenEnded ? [] : [{adviceId: 'tune.comparison', assessments: []}]),
   ];
 }

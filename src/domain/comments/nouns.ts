@@ -1,7 +1,13 @@
+import type {Assessment} from '../assessment';
 import {getAttributeId, type Descriptor} from '../descriptor';
+import {getScaleLabel} from '../scales';
 import {joinWords, normalizeSearchText} from '../text';
 import {groupItems, type Group} from './groupItems';
 import {joinPhrases} from './template';
+
+export function getLabel({scale, value}: Assessment): string {
+  return getScaleLabel(scale, value);
+}
 
 /** Returns `descriptor.term`. A custom term loses its final punctuation and is quoted if it contains any other. */
 export function formatTerm({kind, term}: Descriptor): string {
@@ -40,12 +46,12 @@ function formatOverallNoun(family: Group<Descriptor>): string {
     return formatTerm(family[0]);
   }
   const headNoun = {malt: 'malt', hops: 'hop', esters: 'ester'}[group];
-  if (family.some(({kind}) => kind === 'attribute')) {
-    const isOneSection = group !== 'esters' && family.every(descriptor => descriptor.section === section);
-    return `${headNoun} ${isOneSection ? section : 'character'}`;
+  const terms = new Set(family.filter(({kind}) => kind === 'subdescriptor').map(formatTerm));
+  if (terms.size > 0) {
+    return `${joinWords([...terms])} ${headNoun} character`;
   }
-  const terms = joinWords([...new Set(family.map(formatTerm))]);
-  return group === 'esters' ? `${terms} character` : `${terms} ${headNoun} character`;
+  const isOneSection = group !== 'esters' && family.every(descriptor => descriptor.section === section);
+  return `${headNoun} ${isOneSection ? section : 'character'}`;
 }
 
 /** Names `descriptors` of any sections, each once, with mass nouns that are unambiguous outside their own comment. */

@@ -10,17 +10,22 @@ import {CAUSE_NAMES, GENERIC_CAUSE_NAMES} from './templates/causeNames';
 import type {Rating} from './templateSet';
 import {buildSentence, createWriter, type Sentence, type Writer} from './writer';
 
-const MIDDLE_RATING = 3;
+const MIN_FAVORABLE_RATING = 4;
+const MAX_UNFAVORABLE_ACCURACY = 2;
 
 function parseRating(value: number | null): Rating | undefined {
   return RATING_VALUES.find(rating => rating === value);
+}
+
+function isTechnicalFault({assessments: [{descriptor, verdict}]}: Cause): boolean {
+  return descriptor.kind === 'fault' || (descriptor.group === 'sourness' && verdict === 'inappropriate');
 }
 
 function writeVerdict(writer: Writer, {style, overallRatings}: Evaluation, causes: readonly Cause[]): Sentence[] {
   const templates = writer.overall;
   const accuracy = parseRating(overallRatings.accuracy);
   const technical = parseRating(overallRatings.technical);
-  const hasFault = causes.some(({assessments}) => assessments[0].descriptor.kind === 'fault');
+  const hasFault = causes.some(isTechnicalFault);
   const technicalText = technical && templates.technical[hasFault ? 'withFaults' : 'withoutFaults'][technical];
   if (accuracy === undefined) {
     return technicalText === undefined
@@ -38,7 +43,8 @@ function writeVerdict(writer: Writer, {style, overallRatings}: Evaluation, cause
   if (technical === undefined) {
     return [buildSentence(accuracyText, ['accuracy'])];
   }
-  const isContrasting = accuracy >= MIDDLE_RATING !== technical > MIDDLE_RATING;
+  const isContrasting =
+    technical >= MIN_FAVORABLE_RATING ? accuracy <= MAX_UNFAVORABLE_ACCURACY : accuracy >= MIN_FAVORABLE_RATING;
   const template = templates.accuracyAndTechnical[isContrasting ? 'contrasting' : 'agreeing'];
   const text = fillTemplate(template, {accuracy: accuracyText, technical: technicalText});
   return [buildSentence(text, ['accuracy', 'technical'])];
@@ -52,7 +58,10 @@ function getGenericCauseName({assessments}: Cause): string {
   if (remark === 'tooLow' || remark === 'missing') {
     return GENERIC_CAUSE_NAMES[assessments.every(isAbsent) ? 'missing' : 'tooLow'];
   }
-  return GENERIC_CAUSE_NAMES[remark === 'tooHigh' ? 'tooHigh' : 'inappropriate'];
+  if (remark === 'tooHigh') {
+    return GENERIC_CAUSE_NAMES.tooHigh;
+  }
+  return GENERIC_CAUSE_NAMES[assessments[0].descriptor.kind === 'fault' ? 'fault' : 'inappropriate'];
 }
 
 function formatCause(cause: Cause): string {
@@ -73,7 +82,7 @@ function writeCauses(writer: Writer, causes: readonly Cause[]): Sentence[] {
 
 export function writeOverall(evaluation: Evaluation): Sentence[] {
   const writer = createWriter(evaluation, 'overall');
-  const causes = listCauses(evaluation.assessments);
+  const causes = listCauses(evaluation);
   const strengths = listStrengths(evaluation.assessments);
   const intangibles = parseRating(evaluation.overallRatings.intangibles);
 

@@ -1,10 +1,15 @@
 import type {Assessment} from '../assessment';
 import {getAttributeId} from '../descriptor';
+import {computeDistance} from '../scales';
 import {groupItems} from './groupItems';
 import {formatOverallNouns} from './nouns';
 import {isAbsent, isOffStyle} from './remark';
 
 const MAX_STRENGTH_COUNT = 3;
+
+/** The attributes that define a style whose range for them starts at `MIN_DEFINING_VALUE` or above. */
+const DEFINING_KEYS = ['malt', 'hops', 'esters', 'bitterness', 'creaminess'];
+const MIN_DEFINING_VALUE = 2;
 
 /** The attributes that are worth praise without defining the style, in order of priority. */
 const SUPPORTING_KEYS = ['balance', 'finish', 'body', 'malt', 'carbonation', 'color', 'clarity', 'retention'];
@@ -15,7 +20,8 @@ const CONFLICTING_KEYS: Partial<Record<string, readonly string[]>> = {
   cloying: ['finish', 'balance'],
   worty: ['finish', 'malt'],
   bitterness: ['balance'],
-  sourness: ['balance'],
+  sourness: ['balance', 'finish'],
+  oxidized: ['malt', 'hops'],
   acetic: ['sourness'],
   solvent: ['esters', 'warmth', 'alcohol'],
   fusel: ['warmth', 'alcohol'],
@@ -30,12 +36,19 @@ const CONFLICTING_KEYS: Partial<Record<string, readonly string[]>> = {
 };
 
 /** A higher result is praised first; 0 is never praised. */
-function computePriority({descriptor, range, scale}: Assessment): number {
-  const requiredValue = descriptor.scaleId === 'intensity' && !scale.isOrdinal ? (range?.min ?? 0) : 0;
-  if (requiredValue >= 2 && descriptor.key !== 'carbonation') {
-    return SUPPORTING_KEYS.length + requiredValue;
+function computePriority(assessment: Assessment): number {
+  const {descriptor, range, value, verdict} = assessment;
+  // A value that only the judge's approval keeps in style is not what the style asks for.
+  if (verdict !== 'inStyle' || range === null || computeDistance(value, range) > 0 || isAbsent(assessment)) {
+    return 0;
   }
-  const index = descriptor.kind === 'attribute' ? SUPPORTING_KEYS.indexOf(descriptor.key) : -1;
+  if (descriptor.kind !== 'attribute') {
+    return descriptor.kind === 'subdescriptor' && range.min > 0 ? SUPPORTING_KEYS.length + range.min + 1 : 0;
+  }
+  if (DEFINING_KEYS.includes(descriptor.key) && range.min >= MIN_DEFINING_VALUE) {
+    return SUPPORTING_KEYS.length + range.min;
+  }
+  const index = SUPPORTING_KEYS.indexOf(descriptor.key);
   return index === -1 ? 0 : SUPPORTING_KEYS.length - index;
 }
 
@@ -52,15 +65,12 @@ export function listStrengths(assessments: readonly Assessment[]): string[] {
     ]),
   );
   const candidates = assessments
-    .filter(assessment => assessment.verdict === 'inStyle' && !isAbsent(assessment) && computePriority(assessment) > 0)
+    .filter(assessment => computePriority(assessment) > 0)
     .sort((first, second) => computePriority(second) - computePriority(first))
     .map(({descriptor}) => descriptor)
-    .filter(({id, key, kind}) => kind !== 'fault' && !excludedIdsAndKeys.has(id) && !excludedIdsAndKeys.has(key));
+    .filter(({id, key}) => !excludedIdsAndKeys.has(id) && !excludedIdsAndKeys.has(key));
   const families = groupItems(candidates, descriptor =>
     getAttributeId(descriptor) ? descriptor.group : descriptor.key,
   );
-  return families.slice(0, MAX_STRENGTH_COUNT).map(family => {
-    const subdescriptors = family.filter(({kind}) => kind === 'subdescriptor');
-    return formatOverallNouns(subdescriptors.length > 0 ? subdescriptors : family);
-  });
+  return families.slice(0, MAX_STRENGTH_COUNT).map(formatOverallNouns);
 }

@@ -88,4 +88,6 @@ export interface TemplateSet {
   overall: OverallTemplates;
   /** Complete sentences, by advice id. */
   advice: Partial<Record<string, string>>;
+  /** Fills `{opener}` in `advice`, so that consecutive sentences start differently. */
+  adviceOpeners?: Variants;
 }

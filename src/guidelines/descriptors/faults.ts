@@ -137,8 +137,8 @@ export const AROMA_AND_FLAVOR_FAULTS: FaultDefinition[] = [
   {
     key: 'onion',
     name: 'Onion',
-    term: 'allium character',
-    reference: 'onion, garlic',
+    term: 'onion character',
+    reference: 'garlic, scallion',
     likelyCauses: 'late-harvest hops or heavy dry hopping',
   },
   {
@@ -179,7 +179,7 @@ export const AROMA_AND_FLAVOR_FAULTS: FaultDefinition[] = [
   {
     key: 'acrid',
     name: 'Acrid',
-    term: 'acridness',
+    term: 'acrid character',
     reference: 'ashtray, scorched grain',
     likelyCauses: 'too much black malt or scorched wort',
   },
@@ -208,7 +208,7 @@ export const AROMA_AND_FLAVOR_FAULTS: FaultDefinition[] = [
   {
     key: 'harsh_bitterness',
     name: 'Harsh bitterness',
-    term: 'bitter harshness',
+    term: 'harsh bitterness',
     reference: 'aspirin, citrus pith',
     likelyCauses: 'high wort pH, very high sulfate or excess hop matter',
     isFlavorOnly: true,

@@ -13,12 +13,12 @@ export const MALT: DescriptorDefinition[] = [
   {key: 'sweet_malt', name: 'Sweet malt', term: 'sweet', reference: 'malted milk'},
   {key: 'nutty', name: 'Nutty', term: 'nutty', reference: 'hazelnut, almond'},
   {key: 'toffee', name: 'Toffee', term: 'toffee', reference: 'hard toffee, fudge'},
-  {key: 'molasses', name: 'Molasses', term: 'molasses', reference: 'treacle, dark syrup', isStrong: true},
-  {key: 'chocolate', name: 'Chocolate', term: 'chocolate', reference: 'cocoa, dark chocolate', isStrong: true},
-  {key: 'coffee', name: 'Coffee', term: 'coffee', reference: 'espresso, mocha', isStrong: true},
+  {key: 'molasses', name: 'Molasses', term: 'molasses-like', reference: 'treacle, dark syrup', isStrong: true},
+  {key: 'chocolate', name: 'Chocolate', term: 'chocolatey', reference: 'cocoa, dark chocolate', isStrong: true},
+  {key: 'coffee', name: 'Coffee', term: 'coffee-like', reference: 'espresso, mocha', isStrong: true},
   {key: 'roast', name: 'Roast', term: 'roasty', reference: 'roasted barley, dark toast', isStrong: true},
   {key: 'burnt', name: 'Burnt', term: 'burnt', reference: 'charcoal, blackened toast', isStrong: true},
-  {key: 'licorice', name: 'Licorice', term: 'licorice', reference: 'black licorice, anise', isStrong: true},
+  {key: 'licorice', name: 'Licorice', term: 'licorice-like', reference: 'black licorice, anise', isStrong: true},
   {key: 'wheat', name: 'Wheat', term: 'wheaty', reference: 'flour, wheat bread'},
   {key: 'rye', name: 'Rye', term: 'rye', reference: 'rye bread, pumpernickel'},
   {key: 'oat', name: 'Oat', term: 'oaty', reference: 'porridge, granola'},
@@ -72,10 +72,10 @@ export const SOURNESS: DescriptorDefinition[] = [
   {key: 'acetic', name: 'Acetic', term: 'acetic character', reference: 'vinegar', isStrong: true},
   {key: 'brett', name: 'Brett', term: 'Brett character', reference: 'funk, farmyard, overripe fruit', isStrong: true},
   {key: 'barnyard', name: 'Barnyard', term: 'barnyard funk', reference: 'stable, goat', isStrong: true},
-  {key: 'horse_blanket', name: 'Horse blanket', term: 'horse blanket', reference: 'sweaty saddle', isStrong: true},
+  {key: 'horse_blanket', name: 'Horse blanket', term: 'horse-blanket funk', reference: 'sweaty saddle', isStrong: true},
   {key: 'leather', name: 'Leather', term: 'leather', reference: 'old leather', isStrong: true},
-  {key: 'hay', name: 'Hay', term: 'hay', reference: 'dry straw'},
-  {key: 'sourdough', name: 'Sourdough', term: 'sourdough', reference: 'sourdough starter', isStrong: true},
+  {key: 'hay', name: 'Hay', term: 'hay character', reference: 'dry straw'},
+  {key: 'sourdough', name: 'Sourdough', term: 'sourdough character', reference: 'sourdough starter', isStrong: true},
 ];
 
 export const INGREDIENTS: DescriptorDefinition[] = [
@@ -108,12 +108,12 @@ export const INGREDIENTS: DescriptorDefinition[] = [
   {
     key: 'lactose',
     name: 'Lactose',
-    term: 'milk sugar',
+    term: 'lactose sweetness',
     reference: 'sweetened cream',
     isStrong: true,
     isFlavorOnly: true,
   },
-  {key: 'salt', name: 'Salt', term: 'salt', reference: 'sea salt, brine', isStrong: true},
+  {key: 'salt', name: 'Salt', term: 'saltiness', reference: 'sea salt, brine', isStrong: true},
 ];
 
 export const WOOD: DescriptorDefinition[] = [
@@ -121,7 +121,7 @@ export const WOOD: DescriptorDefinition[] = [
   {key: 'vanilla', name: 'Vanilla', term: 'vanilla', reference: 'vanilla bean, custard', isStrong: true},
   {key: 'char', name: 'Barrel char', term: 'barrel char', reference: 'toasted staves', isStrong: true},
   {key: 'spirit', name: 'Spirit', term: 'spirit character', reference: 'bourbon, whisky, rum', isStrong: true},
-  {key: 'sherry', name: 'Sherry', term: 'sherry', reference: 'sherry, madeira', isStrong: true},
+  {key: 'sherry', name: 'Sherry', term: 'sherry character', reference: 'sherry, madeira', isStrong: true},
   {key: 'vinous', name: 'Vinous', term: 'vinous character', reference: 'red wine, port', isStrong: true},
   {key: 'tobacco', name: 'Tobacco', term: 'tobacco', reference: 'pipe tobacco', isStrong: true},
 ];

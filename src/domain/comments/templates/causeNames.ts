@@ -16,6 +16,8 @@ export const CAUSE_NAMES: Partial<Record<string, string>> = {
   'sour_balance.tooHigh': 'a balance too far toward sourness',
   'finish.tooLow': 'the overly dry finish',
   'finish.tooHigh': 'the overly sweet finish',
+  'warmth.tooLow': 'a lack of alcohol warmth',
+  'warmth.tooHigh': 'the overly noticeable alcohol',
   'body.tooLow': 'a lack of body',
   'body.tooHigh': 'the overly full body',
 };
@@ -26,5 +28,6 @@ export const GENERIC_CAUSE_NAMES = {
   missing: 'the absence of {nouns}',
   tooHigh: 'an excess of {nouns}',
   inappropriate: 'the {nouns}',
+  fault: '{nouns}',
   custom: 'the presence of {nouns}',
 };

@@ -34,10 +34,10 @@ export const ATTRIBUTE_ADVICE = {
   'sour_balance.tooLow':
     'To tip the balance toward sourness, let the souring run longer and keep hopping low, as hops inhibit lactic bacteria.',
   'sour_balance.tooHigh': 'To bring the sourness into balance, end the souring sooner or blend with a milder batch.',
-  'finish.tooLow': 'For a softer finish, choose a less attenuative yeast or, if you mash, mash a little warmer.',
+  'finish.tooLow': 'For a softer finish, choose a less attenuative yeast, or raise any mash temperature slightly.',
   'finish.tooHigh':
     'For a drier finish, pitch plenty of an attenuative yeast and make the wort more fermentable, with a cooler mash or a little sugar in place of malt.',
-  'body.tooLow': 'For more body, add some dextrin malt or flaked grain or, if you mash, mash a little warmer.',
+  'body.tooLow': 'For more body, add some dextrin malt or flaked grain, or raise any mash temperature slightly.',
   'body.tooHigh':
     'For a lighter body, make the wort more fermentable, reduce any dextrin or crystal malt and let fermentation finish fully.',
   'carbonation.tooLow':
@@ -54,7 +54,8 @@ export const ATTRIBUTE_ADVICE = {
     'For the slight grip this style expects, use a little more of its tannic ingredients, such as dark grain, fruit skins or wood.',
   'astringency.tooHigh':
     'To reduce astringency, keep any steeping or sparge water below 170 °F (77 °C) and pH 6, and limit contact with hop matter or spices.',
-  unsuitable: 'Compare the {nouns} with a fresh commercial example of the style, and adjust the recipe toward it.',
+  unsuitable:
+    'Compare the {nouns} with that of a commercial beer you admire of the same kind, and adjust the recipe toward it.',
 };
 
 /** For a beer without a deduction. */
@@ -77,7 +78,17 @@ export const FINE_TUNING_ADVICE = {
     "The body is at the light end of the style's range; a little dextrin malt or flaked grain would round it out.",
   'tune.tolerated_fault':
     'The style tolerates this much {nouns}, but watch that the level does not rise in later batches.',
-  'tune.comparison':
-    'To fine-tune, taste it beside a fresh commercial example of the style and change one variable per batch.',
+  'tune.comparison': 'To fine-tune, taste it beside a fresh commercial {style} and change one variable per batch.',
+  'tune.fresh_esters': 'Banana esters fade quickly, so keep the beer cold and enter it as young as you can.',
+  'tune.aging':
+    'The alcohol warmth should mellow with time, so cellar some of this batch and taste it again in six months.',
+  'tune.fresh_ingredient':
+    'Additions shift with age, so taste for the {nouns} again before each competition and keep the beer cold.',
+  'tune.wood_aging':
+    'Oak softens and integrates over time, so cellar some of this batch and taste it again in a few months.',
+  'tune.fresh_hops':
+    'The {nouns} will be the first thing to fade, so keep oxygen out at packaging, store the beer cold and enter it fresh.',
+  'tune.brett_aging':
+    'Brett character keeps developing in the package, so cellar some of this batch and taste it every few months to find its peak.',
   'tune.packaging': 'To show it at its best, keep oxygen out at packaging and store it cool and dark until judging.',
 };

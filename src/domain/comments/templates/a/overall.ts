@@ -11,7 +11,7 @@ export const OVERALL_TEMPLATES: OverallTemplates = {
   },
   technical: {
     withFaults: {
-      5: 'with skilled brewing evident despite what is noted above',
+      5: 'with skilled brewing in most respects',
       4: 'with sound brewing in most respects',
       3: 'with some technical flaws',
       2: 'with clear technical flaws',
@@ -31,7 +31,7 @@ export const OVERALL_TEMPLATES: OverallTemplates = {
     5: ['it is a real pleasure to drink', 'it is memorable, and invites another glass'],
     4: ['it is enjoyable to drink', 'it makes for an enjoyable glass'],
     3: ['it is drinkable without standing out', 'it is agreeable rather than memorable'],
-    2: ['as it stands, a full glass would be an effort', 'drinking pleasure is limited for now'],
+    2: ['it is not yet as enjoyable as it could be', 'drinking pleasure is limited for now'],
     1: ['as it stands, it is hard to enjoy', 'there is little drinking pleasure in this sample'],
   },
   strengths: [

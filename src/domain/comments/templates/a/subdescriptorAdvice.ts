@@ -10,7 +10,7 @@ export const SUBDESCRIPTOR_ADVICE = {
   'sweet_malt.tooLow':
     'For more {nouns}, add a little light crystal or honey malt, or choose a less attenuative yeast.',
   'sweet_malt.tooHigh':
-    'For less {nouns}, reduce any crystal or honey malt, ferment fully and guard against oxygen, which can taste honeyed.',
+    'For less {nouns}, reduce any crystal or honey malt, ferment fully and keep oxygen out, as staling can also taste of honey.',
   'roast.tooLow': 'For more {nouns}, increase the roasted barley or dark malts.',
   'roast.tooHigh': 'For less {nouns}, reduce the darkest grains or swap some for a dehusked kind.',
   'roast.outOfPlace':
@@ -20,7 +20,8 @@ export const SUBDESCRIPTOR_ADVICE = {
   'hop_variety.tooLow': 'For more {nouns}, choose varieties known for it and add them late.',
   'hop_variety.tooHigh': 'For less {nouns}, use less of the variety that gives it, or add it earlier.',
   'hop_variety.outOfPlace': 'To lose the {nouns}, choose hop varieties that are traditional for the style.',
-  'banana.tooLow': 'For more {nouns}, use a strain known for it, pitch a little less and ferment a few degrees warmer.',
+  'banana.tooLow':
+    'For more {nouns}, use a strain known for it, pitch a little less yeast and ferment a few degrees warmer.',
   'banana.tooHigh': 'For less {nouns}, pitch more yeast and ferment a few degrees cooler.',
   'banana.outOfPlace':
     'To lose the {nouns}, choose a cleaner yeast strain, pitch plenty of it and keep fermentation cool.',
@@ -35,7 +36,10 @@ export const SUBDESCRIPTOR_ADVICE = {
   'smoke.tooLow': 'For more {nouns}, use a larger share of fresh smoked malt, as it fades in storage.',
   'smoke.tooHigh': 'For less {nouns}, replace part of any smoked malt with unsmoked malt.',
   'smoke.outOfPlace':
-    'To lose the {nouns}, leave out any malt that carries it; if there is none, check for scorching and wild yeast.',
+    'To lose the smoke, leave out any smoked malt; if there is none, check for scorching and wild yeast.',
+  'peat.tooLow': 'For more peat smoke, raise the peated malt in very small steps, as it is potent.',
+  'peat.tooHigh':
+    'To lose the peat smoke, leave out any peated malt; if there is none, check for chlorine in the water and for wild yeast.',
   'sourness.tooLow':
     'For more acidity, give a healthy lactic culture more time and keep hopping low, since hops inhibit it.',
   'sourness.tooHigh':
@@ -50,16 +54,17 @@ export const SUBDESCRIPTOR_ADVICE = {
   'brett.tooHigh':
     'For less {nouns}, choose a milder Brett strain, serve the beer younger or blend it with a cleaner batch.',
   'brett.outOfPlace':
-    'Unintended {nouns} points to wild yeast, so deep-clean, replace soft plastic parts and start from a fresh culture.',
-  'fruit.tooLow': 'For more {nouns}, use more or riper fruit and add it after the main fermentation.',
-  'fruit.tooHigh': 'For less {nouns}, reduce the addition until the base beer shows through.',
+    'Wild yeast is the usual source of unintended {nouns}, so deep-clean, replace soft plastic parts and start from a fresh culture.',
+  'fruit.tooLow': 'To bring the {nouns} forward, use more or riper fruit and add it after the main fermentation.',
+  'fruit.tooHigh': 'To rein in the {nouns}, reduce any addition until the base beer shows through.',
   'fruit.outOfPlace':
-    'If fruit was added, leave it out or declare it in a fruit category; if not, look to the yeast and hops for the {nouns}.',
-  'ingredients.tooLow': 'For more {nouns}, use a fresher or larger addition and make it later in the process.',
+    'If fruit went into the beer, leave it out or declare it in a fruit category; if not, look to the yeast and hops for the impression of {nouns}.',
+  'ingredients.tooLow':
+    'To bring the {nouns} forward, use a fresher or larger addition and make it later in the process.',
   'ingredients.tooHigh':
-    'For less {nouns}, reduce the addition or its contact time so that the base beer shows through.',
+    'To rein in the {nouns}, reduce any addition or its contact time so that the base beer shows through.',
   'ingredients.outOfPlace':
-    'If an addition gives the {nouns}, leave it out or declare it in a suitable specialty category; if not, check for carry-over from another batch.',
+    'To lose the {nouns}, leave out any addition responsible and check for carry-over from other batches; a deliberate addition should be declared, in a category that allows it.',
   'sugar.tooLow': 'For more {nouns}, use a darker or less refined sugar and add it late in fermentation.',
   'sugar.tooHigh': 'For less {nouns}, replace some of any sugar or syrup with malt, and let fermentation finish fully.',
   'lactose.tooLow': 'For more milk-sugar sweetness, increase the lactose a little at a time.',
@@ -69,13 +74,14 @@ export const SUBDESCRIPTOR_ADVICE = {
     "For less salinity, reduce any salt addition and check the water's sodium, especially if it is softened.",
   'wood.tooLow': 'For more {nouns}, use fresher wood or extend the contact time, tasting regularly.',
   'wood.tooHigh': 'For less {nouns}, shorten any wood contact, reduce any flavoring or blend with untreated beer.',
-  'wood.outOfPlace': 'If wood or a flavoring gives the {nouns}, leave it out or declare it in a specialty category.',
+  'wood.outOfPlace':
+    'To lose the {nouns}, leave out any wood or flavoring; a deliberate addition should be declared in a specialty category.',
   'spirit.tooLow': 'For more spirit character, use a freshly emptied barrel or wood soaked in the spirit.',
   'spirit.tooHigh': 'For less spirit character, reduce any spirit or barrel contact, or blend with untreated beer.',
   'age.tooLow': 'For more {nouns}, cellar the beer longer before entering it.',
   'age.tooHigh': 'For less {nouns}, enter the beer younger, keep oxygen out and store it cold.',
   'mineral.tooLow': 'For more minerality, raise the sulfate in the water in small steps.',
-  'mineral.tooHigh': 'For less minerality, reduce any brewing salts or dilute the water with distilled.',
+  'mineral.tooHigh': 'For less minerality, reduce any brewing salts or blend in distilled water.',
   'smooth.tooLow': 'For a smoother palate, condition the beer longer and favor chloride over sulfate in the water.',
   'smooth.tooHigh': 'For a palate with more edge, raise the carbonation or the sulfate a little.',
   'crisp.tooLow': 'For more crispness, ferment the beer drier, condition it cold and carbonate it fully.',
@@ -90,5 +96,5 @@ export const SUBDESCRIPTOR_ADVICE = {
   'legs.tooLow': 'For the legs of a stronger beer, raise the starting gravity.',
   'legs.tooHigh': 'Legs suggest a stronger beer than the style intends, so check the starting and final gravity.',
   custom:
-    'To find the source of the {nouns} note, taste the ingredients and the beer at each stage, then change one thing at a time.',
+    'To lose the impression of {nouns}, taste the ingredients and the beer at each stage to find the source, then change one thing at a time.',
 };

@@ -11,7 +11,7 @@ export const OVERALL_TEMPLATES: OverallTemplates = {
   },
   technical: {
     withFaults: {
-      5: 'the brewing shows real skill, my notes above aside',
+      5: 'most of the brewing shows real skill',
       4: 'the brewing is mostly under control',
       3: 'the brewing has some faults to iron out',
       2: 'the brewing has faults that get in the way',
@@ -26,18 +26,18 @@ export const OVERALL_TEMPLATES: OverallTemplates = {
     },
   },
   technicalOnly: 'in my view {technical}',
-  accuracyAndTechnical: {agreeing: '{technical}, and {accuracy}', contrasting: '{technical}, but {accuracy}'},
+  accuracyAndTechnical: {agreeing: '{technical}; as for style, {accuracy}', contrasting: '{technical}, but {accuracy}'},
   intangibles: {
     5: ['I would gladly order a second glass', 'I loved drinking it'],
     4: ['I would happily finish the glass', 'I enjoyed drinking it'],
     3: ['I could finish a glass, though it does not excite me', 'I find it drinkable, if not distinctive'],
     2: ['I would struggle to finish a glass for now', 'I did not enjoy it as much as I had hoped'],
-    1: ['I am sorry to say I could not finish a glass', 'I am afraid I found this sample hard to drink'],
+    1: ['I am sorry to say that I would not finish a glass', 'I am afraid I found this sample hard to drink'],
   },
   strengths: [
     'you got the {nouns} right',
     'I would keep the {nouns} as {it is|they are}',
-    'I would not change the {nouns}',
+    'the {nouns} {is|are} where I want {it|them}',
   ],
   onlyCause: ['the one thing I would work on is {cause}', 'I marked it down for {cause}'],
   mainCauses: [
