@@ -39,3 +39,8 @@ textarea {
 .plain-button:active {
   opacity: 0.5;
 }
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+}

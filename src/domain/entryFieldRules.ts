@@ -9,6 +9,10 @@ export function findEntryNumberProblem(entryNumber: string): string | null {
   return length > MAX_LENGTHS.entryNumber ? `Use ${MAX_LENGTHS.entryNumber} characters or fewer.` : null;
 }
 
+export function describeDuplicate(entryNumber: string): string {
+  return `Entry ${entryNumber} is already in this flight.`;
+}
+
 /** With a null `style`, checks only the length. */
 export function findSpecialInfoProblem(specialInfo: string, style: Style | null): string | null {
   const {length} = specialInfo.trim();

@@ -58,6 +58,10 @@ export function computeGuideBand(evaluation: Evaluation): GuideBand | null {
   return ratingBand.band.min < deviationBand.band.min ? ratingBand : deviationBand;
 }
 
+export function isAboveGuideBand(total: number | null, {band}: GuideBand): boolean {
+  return total !== null && total > band.max;
+}
+
 export function getBandMidpoint({min, max}: Band): number {
   return Math.floor((min + max) / 2);
 }

@@ -23,6 +23,7 @@ export type Route =
   | ({name: 'EntryOrder'} & FlightParams)
   | ({name: 'EntryImport'} & FlightParams)
   | ({name: 'EntrySetup'; entryId?: string} & FlightParams)
+  | ({name: 'EntryDetails'} & EntryParams)
   | ({name: 'StylePicker'} & FlightParams)
   | ({name: 'Tasting'} & EntryParams)
   | ({name: 'DescriptorSearch'} & EntryParams)
@@ -31,7 +32,3 @@ export type Route =
   | ({name: 'ExportPreview'} & EntryParams);
 
 export type RouteName = Route['name'];
-
-export interface ScreenProps<Name extends RouteName> {
-  route: Extract<Route, {name: Name}>;
-}

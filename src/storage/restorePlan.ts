@@ -84,21 +84,8 @@ function mergeDescriptors(
 }
 
 function replaceDescriptorIds(entry: Entry, replacementIds: ReadonlyMap<string, string>): Entry {
-  const replacements = Object.keys(entry.answers).flatMap(id => {
-    const replacementId = replacementIds.get(id);
-    return replacementId === undefined ? [] : [{id, replacementId}];
-  });
-  if (replacements.length === 0) {
-    return entry;
-  }
-  // Advice ids contain the descriptor id.
-  const replaceIds = (text: string): string =>
-    replacements.reduce((result, {id, replacementId}) => result.replace(id, replacementId), text);
-  return {
-    ...entry,
-    answers: Object.fromEntries(Object.entries(entry.answers).map(([id, answer]) => [replaceIds(id), answer])),
-    acceptedAdviceIds: entry.acceptedAdviceIds.map(replaceIds),
-  };
+  const answers = Object.entries(entry.answers).map(([id, answer]) => [replacementIds.get(id) ?? id, answer] as const);
+  return {...entry, answers: Object.fromEntries(answers)};
 }
 
 /** Computes the writes that merge `backup` into `storage`, where the later `updatedAt` wins. */

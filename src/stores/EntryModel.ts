@@ -3,6 +3,8 @@ import {isOnScale, type Answer} from '../domain/assessment';
 import {
   applyPrintedChanges,
   getEntryState,
+  getFinalComment,
+  getFinalScore,
   getTotal,
   type Entry,
   type EntrySetup,
@@ -11,6 +13,7 @@ import {
 } from '../domain/entry';
 import type {Evaluation} from '../domain/evaluation';
 import {formatFlightHeading} from '../domain/flight';
+import type {RatingKey} from '../domain/ratings';
 import {evaluateEntry, recomputeResults, type JudgingContext} from '../domain/results';
 import {SECTIONS, type Section} from '../domain/sections';
 import type {StyleProfile} from '../domain/style';
@@ -51,6 +54,8 @@ export class EntryModel {
 
   readonly getResult = createSelector((section: Section): SectionResult => this.record.results[section]);
 
+  readonly getRating = createSelector((key: RatingKey) => this.record.overallRatings[key]);
+
   readonly isFaultFree = createSelector((section: Section) =>
     this.record.faultFreeSections.some(item => item === section),
   );
@@ -83,6 +88,12 @@ export class EntryModel {
 
   get total(): number | null {
     return this.totalValue.get();
+  }
+
+  /** Whether the judge has answered, rated, scored or written anything. */
+  get hasResults(): boolean {
+    const results = Object.values(this.record.results);
+    return results.some(result => getFinalScore(result) !== null || getFinalComment(result) !== '');
   }
 
   get styleIds(): Pick<Entry, 'styleId' | 'baseStyleId'> {
@@ -147,8 +158,7 @@ export class EntryModel {
       if (!changedKeys.includes('styleId') && !changedKeys.includes('baseStyleId')) {
         return applyPrintedChanges(entry, setup);
       }
-      const hasChangedStyle =
-        SECTIONS.some(section => entry.results[section].suggestedScore !== null) || entry.isReviewed;
+      const hasChangedStyle = this.hasResults;
       return recomputeResults(
         {...entry, ...setup, hasChangedStyle},
         {...context, style: getStyleProfile(setup)},

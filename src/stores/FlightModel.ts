@@ -1,6 +1,5 @@
 import type {IObservableValue} from 'mobx';
 import {createEntry, type EntrySetup} from '../domain/entry';
-import {normalizeEntryNumber} from '../domain/entryNumber';
 import type {Flight, FlightFields} from '../domain/flight';
 import {MAX_ENTRIES_PER_FLIGHT} from '../domain/limits';
 import {redraftComments} from '../domain/results';
@@ -55,11 +54,6 @@ export class FlightModel {
 
   findEntry(entryId: string): EntryModel | undefined {
     return this.entries.find(({id}) => id === entryId);
-  }
-
-  findEntryByNumber(entryNumber: string): EntryModel | undefined {
-    const normalizedNumber = normalizeEntryNumber(entryNumber);
-    return this.entries.find(entry => normalizeEntryNumber(entry.getField('entryNumber')) === normalizedNumber);
   }
 
   /** Returns the first draft after `entry`, wrapping around to the start of the flight. */

@@ -8,6 +8,7 @@ import {FlightStore} from './FlightStore';
 import {Persistence} from './Persistence';
 import {ProfileStore} from './ProfileStore';
 import {StyleSelection} from './StyleSelection';
+import {TastingStore} from './TastingStore';
 import {ToastStore} from './ToastStore';
 
 export interface Stores {
@@ -20,6 +21,7 @@ export interface Stores {
   exporter: ExportStore;
   backups: BackupStore;
   styleSelection: StyleSelection;
+  tasting: TastingStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -44,5 +46,6 @@ export function createStores(services: Services): Stores {
     exporter: new ExportStore(persistence, profile, delivery),
     backups: new BackupStore(persistence, delivery, reloadStores),
     styleSelection: new StyleSelection(),
+    tasting: new TastingStore(),
   };
 }

@@ -1,3 +1,5 @@
+import type {TextStyle} from 'react-native';
+
 export const LIGHT_COLORS = {
   background: '#FAF6EF',
   surface: '#FFFFFF',
@@ -18,6 +20,7 @@ export const LIGHT_COLORS = {
   summaryText: '#FAF6EF',
   summaryTextMuted: '#C9BBA8',
   summaryTrack: '#57493B',
+  wood: '#C99B62',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -45,6 +48,8 @@ export const RADII = {segment: 10, field: 12, button: 14, card: 16, pill: 999} a
 export const MIN_TOUCH_SIZE = 44;
 
 export const TYPOGRAPHY = {
+  total: {fontSize: 44, lineHeight: 52, fontWeight: '700', fontVariant: ['tabular-nums']},
+  score: {fontSize: 20, lineHeight: 26, fontWeight: '700', fontVariant: ['tabular-nums']},
   display: {fontSize: 32, lineHeight: 38, fontWeight: '700'},
   title: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
   headline: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
@@ -53,4 +58,4 @@ export const TYPOGRAPHY = {
   label: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
   caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
   captionStrong: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
-} as const;
+} satisfies Record<string, TextStyle>;

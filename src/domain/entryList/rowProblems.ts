@@ -1,4 +1,4 @@
-import {findEntryNumberProblem, findSpecialInfoProblem} from '../entryFieldRules';
+import {describeDuplicate, findEntryNumberProblem, findSpecialInfoProblem} from '../entryFieldRules';
 import {normalizeEntryNumber} from '../entryNumber';
 import {formatStyleLabel, type Style} from '../style';
 import {joinWords} from '../text';
@@ -33,7 +33,7 @@ export function findRowProblems(
   styles: readonly Style[],
 ): (RowProblem | null)[] {
   const duplicateMessages = new Map(
-    existingEntryNumbers.map(number => [normalizeEntryNumber(number), `Entry ${number} is already in this flight.`]),
+    existingEntryNumbers.map(number => [normalizeEntryNumber(number), describeDuplicate(number)]),
   );
 
   return rows.map(row => {

@@ -1,0 +1,119 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {Button} from '../components/Button';
+import {Field} from '../components/Field';
+import {Segments} from '../components/Segments';
+import {Text} from '../components/Text';
+import {TextField} from '../components/TextField';
+import {
+  buildDescriptorFormSchema,
+  type CustomDescriptor,
+  type CustomDescriptorFields,
+} from '../domain/customDescriptor';
+import {DESCRIPTOR_SECTIONS, SECTION_LABELS, type DescriptorSection} from '../domain/sections';
+import {formatCount} from '../domain/text';
+import {confirmDeletion} from './shared/deletions';
+import {FooterActions} from './shared/FooterActions';
+import {useTopBar} from './shared/navigationHooks';
+import {Screen} from './shared/Screen';
+import {useNavigator, useServices, useStores} from './shared/ScreenContext';
+import {useForm} from './shared/useForm';
+
+const SECTION_OPTIONS = DESCRIPTOR_SECTIONS.map(section => ({value: section, label: SECTION_LABELS[section]}));
+
+const DEFAULT_OPTIONS = [
+  {value: null, label: 'Ask each time'},
+  {value: true, label: 'Appropriate'},
+  {value: false, label: 'Inappropriate'},
+];
+
+interface DescriptorFormScreenProps {
+  descriptorId: string | undefined;
+  /** The initial section of a new descriptor. */
+  section: DescriptorSection | undefined;
+}
+
+export const DescriptorFormScreen = observer(function DescriptorFormScreen({
+  descriptorId,
+  section = 'aroma',
+}: DescriptorFormScreenProps) {
+  const {descriptors, descriptorLibrary, toasts} = useStores();
+  const {dialogs} = useServices();
+  const navigator = useNavigator();
+  // Read once: saving or deleting changes the library while the modal is still closing.
+  const [descriptor] = useState(() => descriptors.customDescriptors.find(({id}) => id === descriptorId));
+  const [schema] = useState(() =>
+    buildDescriptorFormSchema([...descriptors.descriptorsById.values()].filter(({id}) => id !== descriptorId)),
+  );
+  const form = useForm(schema, () => descriptor ?? {name: '', section, defaultAppropriate: null});
+  useTopBar({title: descriptor ? 'Edit descriptor' : 'Add descriptor'});
+
+  const saveDescriptor = (fields: CustomDescriptorFields): void => {
+    if (descriptor ? descriptorLibrary.updateDescriptor(descriptor, fields) : descriptors.addDescriptor(fields)) {
+      navigator.goBack();
+      toasts.showSuccess(`Saved under ${SECTION_LABELS[fields.section]}`);
+    }
+  };
+  const deleteDescriptor = async (deletedDescriptor: CustomDescriptor): Promise<void> => {
+    const {name} = deletedDescriptor;
+    const usages = descriptorLibrary.findUsages(deletedDescriptor);
+    if (usages === null) {
+      return;
+    }
+    if (usages.length > 0) {
+      const usageLabel = formatCount(usages.length, 'entry', 'entries');
+      dialogs.showMessage(`“${name}” is in use`, `It is used in ${usageLabel}, so it cannot be deleted.`);
+    } else if (
+      (await confirmDeletion(dialogs, `Delete “${name}”?`, 'No entry uses it.')) &&
+      descriptorLibrary.deleteDescriptor(deletedDescriptor)
+    ) {
+      navigator.goBack();
+    }
+  };
+
+  return (
+    <Screen
+      footer={
+        <FooterActions>
+          <Button label="Save descriptor" isFlexible onPress={() => form.submit(saveDescriptor)} />
+        </FooterActions>
+      }
+    >
+      <TextField
+        label="Name"
+        placeholder="Yuzu"
+        autoFocus={!descriptor}
+        autoCapitalize="sentences"
+        {...form.bindTextField('name')}
+      />
+      <Field label="Section">
+        {descriptor ? (
+          <Text>{SECTION_LABELS[descriptor.section]}</Text>
+        ) : (
+          <Segments
+            label="Section"
+            options={SECTION_OPTIONS}
+            selectedValue={form.values.section}
+            onSelect={value => form.setValues({section: value})}
+          />
+        )}
+      </Field>
+      <Field label="By default" hint="An inappropriate descriptor costs points. You can overrule this for any beer.">
+        <Segments
+          label="By default"
+          options={DEFAULT_OPTIONS}
+          selectedValue={form.values.defaultAppropriate}
+          onSelect={value => form.setValues({defaultAppropriate: value})}
+        />
+      </Field>
+      {descriptor && (
+        <Button
+          label="Delete descriptor"
+          icon="trash"
+          variant="destructive"
+          onPress={() => deleteDescriptor(descriptor)}
+        />
+      )}
+    </Screen>
+  );
+});

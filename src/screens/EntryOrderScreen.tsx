@@ -1,0 +1,54 @@
+import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
+import {IconButton} from '../components/Button';
+import {getRowEdges, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
+import {Row} from '../components/Stack';
+import {Text} from '../components/Text';
+import type {EntryModel} from '../stores/EntryModel';
+import type {FlightModel} from '../stores/FlightModel';
+import {SPACING} from '../theme/tokens';
+import {EntryHeading} from './shared/EntryHeading';
+import {ListScreen} from './shared/Screen';
+
+const OrderRow = observer(function OrderRow({entry, ...edges}: RowEdges & {entry: EntryModel}) {
+  const entryNumber = entry.getField('entryNumber');
+  const moveBy = (offset: number): boolean => entry.flight.moveEntry(entry, entry.entryIndex + offset);
+  return (
+    <RowFrame {...edges}>
+      <RowContent>
+        <EntryHeading entry={entry} />
+        <Row gap="xs">
+          <IconButton
+            label={`Move ${entryNumber} up`}
+            icon="arrowUp"
+            isDisabled={edges.isFirst}
+            onPress={() => moveBy(-1)}
+          />
+          <IconButton
+            label={`Move ${entryNumber} down`}
+            icon="arrowDown"
+            isDisabled={edges.isLast}
+            onPress={() => moveBy(1)}
+          />
+        </Row>
+      </RowContent>
+    </RowFrame>
+  );
+});
+
+export const EntryOrderScreen = observer(function EntryOrderScreen({flight: {entries}}: {flight: FlightModel}) {
+  return (
+    <ListScreen
+      data={entries}
+      keyExtractor={({id}) => id}
+      renderItem={({item, index}) => <OrderRow entry={item} {...getRowEdges(index, entries.length)} />}
+      ListHeaderComponent={
+        <View style={{paddingBottom: SPACING.md}}>
+          <Text variant="secondary" color="textMuted">
+            An entry’s position prints on its sheet, so an exported entry that moves needs exporting again.
+          </Text>
+        </View>
+      }
+    />
+  );
+});

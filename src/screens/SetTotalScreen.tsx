@@ -1,0 +1,91 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '../components/Button';
+import {Card} from '../components/Card';
+import {Chip, ChipRow} from '../components/Chip';
+import {Icon} from '../components/Icon';
+import {Row} from '../components/Stack';
+import {Stepper} from '../components/Stepper';
+import {Text} from '../components/Text';
+import {BANDS, formatBandRange, getBand, VERY_GOOD} from '../domain/bands';
+import {getFinalScore} from '../domain/entry';
+import {computeGuideBand, getBandMidpoint, isAboveGuideBand} from '../domain/guideBand';
+import {MAX_SECTION_SCORES, MAX_TOTAL, SECTION_LABELS, SECTIONS} from '../domain/sections';
+import {CUSTOMARY_MIN_TOTAL, distributeTotal, setTotal} from '../domain/setTotal';
+import type {EntryModel} from '../stores/EntryModel';
+import {FooterActions} from './shared/FooterActions';
+import {Screen} from './shared/Screen';
+import {useNavigator} from './shared/ScreenContext';
+import {LowTotalReminder} from './shared/TotalCard';
+
+/** Opens on the middle of the guide band when the total is missing or above it, else on the total. */
+function getInitialTotal({total, evaluation}: EntryModel): number {
+  const guideBand = computeGuideBand(evaluation);
+  if (guideBand !== null && (total === null || isAboveGuideBand(total, guideBand))) {
+    return getBandMidpoint(guideBand.band);
+  }
+  return total ?? getBandMidpoint(VERY_GOOD);
+}
+
+export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: EntryModel}) {
+  const navigator = useNavigator();
+  const [targetTotal, setTargetTotal] = useState(() => getInitialTotal(entry));
+  const scores = distributeTotal(entry.record, targetTotal);
+  const targetBand = getBand(targetTotal);
+
+  const applyTotal = (): void => {
+    if (navigator.isActive() && entry.applyEdit(record => setTotal(record, targetTotal))) {
+      navigator.goBack();
+    }
+  };
+
+  return (
+    <Screen
+      footer={
+        <FooterActions>
+          <Button label={`Set total to ${targetTotal}`} icon="check" isFlexible onPress={applyTotal} />
+        </FooterActions>
+      }
+    >
+      <Card>
+        <Row justify="center">
+          <Stepper label="total" value={targetTotal} max={MAX_TOTAL} isLarge onChange={setTargetTotal} />
+        </Row>
+        <View role="radiogroup" aria-label="Band">
+          <ChipRow>
+            {BANDS.map(band => (
+              <Chip
+                key={band.label}
+                role="radio"
+                aria-checked={band === targetBand}
+                label={`${band.label} ${formatBandRange(band)}`}
+                tone={band === targetBand ? 'accent' : null}
+                onPress={() => setTargetTotal(Math.max(CUSTOMARY_MIN_TOTAL, getBandMidpoint(band)))}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      </Card>
+      <LowTotalReminder total={targetTotal} />
+      <Card>
+        {SECTIONS.map(section => (
+          <Row key={section} wraps>
+            <Text isFlexible>{SECTION_LABELS[section]}</Text>
+            <Text color="textMuted">{getFinalScore(entry.getResult(section)) ?? '–'}</Text>
+            <Icon name="arrowRight" size={14} color="textMuted" />
+            <View style={{minWidth: 56}}>
+              <Text variant="score" align="right">
+                {scores[section]}
+                <Text variant="secondary" color="textMuted">{` /${MAX_SECTION_SCORES[section]}`}</Text>
+              </Text>
+            </View>
+          </Row>
+        ))}
+      </Card>
+      <Text variant="secondary" color="textMuted">
+        Sections with deductions give up more. You can undo this on Review.
+      </Text>
+    </Screen>
+  );
+});

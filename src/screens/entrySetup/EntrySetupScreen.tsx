@@ -1,0 +1,81 @@
+import {observer} from 'mobx-react-lite';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Button} from '../../components/Button';
+import type {EntrySetup} from '../../domain/entry';
+import {normalizeEntryNumber} from '../../domain/entryNumber';
+import type {EntryModel} from '../../stores/EntryModel';
+import type {FlightModel} from '../../stores/FlightModel';
+import {confirmEntryDeletion} from '../shared/deletions';
+import {getContinueRoutes, getFlightRoute} from '../shared/entryRoutes';
+import {FooterActions} from '../shared/FooterActions';
+import {Screen} from '../shared/Screen';
+import {useNavigator, useServices} from '../shared/ScreenContext';
+import {useForm} from '../shared/useForm';
+import {EntryFields} from './EntryFields';
+import {buildEntryFormSchema, getInitialEntryValues} from './entryFormSchema';
+
+interface EntryFormScreenProps {
+  flight: FlightModel;
+  entry: EntryModel | undefined;
+  renderActions(saveEntry: () => void): ReactNode;
+  onSaved(entry: EntryModel): void;
+}
+
+const EntryFormScreen = observer(function EntryFormScreen({
+  flight,
+  entry,
+  renderActions,
+  onSaved,
+}: EntryFormScreenProps) {
+  const {dialogs} = useServices();
+  const navigator = useNavigator();
+  // After saving, the new entry would otherwise show as its own duplicate while the modal closes.
+  const [otherEntries] = useState(() => flight.entries.filter(item => item !== entry));
+  const findDuplicate = (entryNumber: string): EntryModel | undefined =>
+    otherEntries.find(({record}) => normalizeEntryNumber(record.entryNumber) === normalizeEntryNumber(entryNumber));
+  const form = useForm(buildEntryFormSchema(findDuplicate), () => getInitialEntryValues(flight, entry));
+
+  const saveEntry = async (setup: EntrySetup): Promise<void> => {
+    const savedEntry = entry ? (await entry.updateSetup(setup)) && entry : flight.addEntries([setup])?.[0];
+    if (savedEntry) {
+      onSaved(savedEntry);
+    }
+  };
+  const deleteEntry = async (): Promise<void> => {
+    if (entry && (await confirmEntryDeletion(dialogs, entry)) && (await flight.deleteEntry(entry))) {
+      navigator.navigate(getFlightRoute(flight.id));
+    }
+  };
+
+  return (
+    <Screen footer={<FooterActions>{renderActions(() => form.submit(saveEntry))}</FooterActions>}>
+      <EntryFields flight={flight} form={form} duplicate={findDuplicate(form.values.entryNumber)} isNewEntry={!entry} />
+      {entry && <Button label="Delete entry" icon="trash" variant="destructive" onPress={deleteEntry} />}
+    </Screen>
+  );
+});
+
+/** The step before tasting, for a new entry or an untouched one. */
+export function EntrySetupScreen({flight, entry}: {flight: FlightModel; entry: EntryModel | undefined}): ReactElement {
+  const navigator = useNavigator();
+  return (
+    <EntryFormScreen
+      flight={flight}
+      entry={entry}
+      renderActions={saveEntry => <Button label="Next" trailingIcon="arrowRight" isFlexible onPress={saveEntry} />}
+      onSaved={savedEntry => navigator.navigate(...getContinueRoutes(savedEntry))}
+    />
+  );
+}
+
+export function EntryDetailsScreen({entry}: {entry: EntryModel}): ReactElement {
+  const navigator = useNavigator();
+  return (
+    <EntryFormScreen
+      flight={entry.flight}
+      entry={entry}
+      renderActions={saveEntry => <Button label="Save entry" isFlexible onPress={saveEntry} />}
+      onSaved={() => navigator.goBack()}
+    />
+  );
+}

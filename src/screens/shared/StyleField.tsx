@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {SelectField, type FieldProps} from '../../components/Field';
+import {StyleTile} from '../../components/StyleTile';
+import type {Style} from '../../domain/style';
+
+interface StyleFieldProps extends FieldProps {
+  label: string;
+  style: Style | undefined;
+  onPress(): void;
+}
+
+export function StyleField({style, ...props}: StyleFieldProps): ReactElement {
+  return (
+    <SelectField
+      {...props}
+      value={style?.name ?? null}
+      placeholder={`Choose a ${props.label.toLowerCase()}`}
+      icon="chevronRight"
+      leading={style && <StyleTile style={style} />}
+    />
+  );
+}

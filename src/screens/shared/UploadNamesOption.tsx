@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+import {CheckRow} from '../../components/CheckRow';
+
+export function UploadNamesOption(props: {isChecked: boolean; onChange(isChecked: boolean): void}): ReactElement {
+  return (
+    <CheckRow
+      {...props}
+      label="Name files by entry number only"
+      hint="Like 000073.pdf, for organizers who ask for it. An upload then replaces another judge’s sheet of the same name."
+    />
+  );
+}

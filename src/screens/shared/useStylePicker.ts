@@ -1,0 +1,14 @@
+import {Keyboard} from 'react-native';
+import type {StyleRequest} from '../../stores/StyleSelection';
+import {useNavigator, useStores} from './ScreenContext';
+
+/** Returns the function that opens the style picker for a request. */
+export function useStylePicker(flightId: string): (request: StyleRequest) => void {
+  const {styleSelection} = useStores();
+  const navigator = useNavigator();
+  return request => {
+    Keyboard.dismiss();
+    styleSelection.setRequest(request);
+    navigator.navigate({name: 'StylePicker', flightId});
+  };
+}

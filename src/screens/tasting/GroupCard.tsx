@@ -1,0 +1,91 @@
+import {observer} from 'mobx-react-lite';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {ToggleChip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
+import {RowContent, RowFrame, type RowEdges} from '../../components/ListRow';
+import {Reveal} from '../../components/Motion';
+import {Heading, Text} from '../../components/Text';
+import {setFaultFree} from '../../domain/answerEdits';
+import type {DescriptorSection} from '../../domain/sections';
+import type {TastingGroup} from '../../guidelines/descriptorGroups';
+import type {EntryModel} from '../../stores/EntryModel';
+import {SPACING} from '../../theme/tokens';
+import {useStores} from '../shared/ScreenContext';
+import {DescriptorScale} from './DescriptorScale';
+import {GroupChips} from './GroupChips';
+
+interface GroupProps {
+  entry: EntryModel;
+  section: DescriptorSection;
+  group: TastingGroup;
+}
+
+const FaultFreeChip = observer(function FaultFreeChip({entry, section}: Omit<GroupProps, 'group'>) {
+  const {tasting} = useStores();
+  const changeFlag = (isFaultFree: boolean): void => {
+    tasting.setLastAnswerId(`${section}.faults`);
+    entry.applyEdit((record, context) => setFaultFree(record, context, section, isFaultFree));
+  };
+  return (
+    <ToggleChip label="None of these" tone="inStyle" isChecked={entry.isFaultFree(section)} onChange={changeFlag} />
+  );
+});
+
+export function GroupCard({entry, section, group}: GroupProps): ReactElement {
+  const {key, title, mandatoryDescriptors, optionalDescriptors, initialChipCount} = group;
+  return (
+    <Card>
+      {title !== null && (
+        <Heading
+          color={mandatoryDescriptors.length > 0 ? 'textMuted' : 'text'}
+          variant={mandatoryDescriptors.length > 0 ? 'captionStrong' : 'headline'}
+        >
+          {title}
+        </Heading>
+      )}
+      {mandatoryDescriptors.map(descriptor => (
+        <DescriptorScale key={descriptor.id} entry={entry} descriptor={descriptor} />
+      ))}
+      {optionalDescriptors.length > 0 && (
+        <GroupChips
+          entry={entry}
+          descriptors={optionalDescriptors}
+          initialCount={initialChipCount}
+          groupLabel={(title ?? key).toLowerCase()}
+          leadingChip={key === 'faults' && <FaultFreeChip entry={entry} section={section} />}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** A group that the style does not mention. While collapsed it shows only its answered chips. */
+export function CollapsibleGroup({entry, group, ...edges}: Omit<GroupProps, 'section'> & RowEdges): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const {title, optionalDescriptors} = group;
+  return (
+    <RowFrame {...edges}>
+      <RowContent aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <Text variant="headline" isFlexible>
+          {title}
+        </Text>
+        <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color="textMuted" />
+      </RowContent>
+      <Reveal key={String(isExpanded)}>
+        <View
+          style={{marginTop: -SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm}}
+          pointerEvents="box-none"
+        >
+          <GroupChips
+            entry={entry}
+            descriptors={optionalDescriptors}
+            initialCount={isExpanded ? optionalDescriptors.length : 0}
+            groupLabel={null}
+          />
+        </View>
+      </Reveal>
+    </RowFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Row, Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {draftSentence} from '../../domain/comments/draftComment';
+import {SECTION_LABELS, SECTIONS, type Section} from '../../domain/sections';
+import type {EntryModel} from '../../stores/EntryModel';
+import {TYPOGRAPHY} from '../../theme/tokens';
+import {useLayout} from '../../theme/useLayout';
+import {FooterActions} from '../shared/FooterActions';
+import {useNavigator, useStores} from '../shared/ScreenContext';
+
+const LastSentence = observer(function LastSentence({entry, section}: {entry: EntryModel; section: Section}) {
+  const {lastAnswerId} = useStores().tasting;
+  const {fontScale} = useLayout();
+  const sentence = draftSentence(entry.evaluation, section, lastAnswerId);
+  return (
+    <View style={{justifyContent: 'center', minHeight: 2 * TYPOGRAPHY.secondary.lineHeight * fontScale}}>
+      <Text variant="secondary" color="textMuted" numberOfLines={3} aria-live="polite">
+        {sentence === '' ? 'Tap what you perceive. Your comment builds here.' : sentence}
+      </Text>
+    </View>
+  );
+});
+
+interface TastingFooterProps {
+  entry: EntryModel;
+  section: Section;
+  onSelect(section: Section): void;
+}
+
+export function TastingFooter({entry, section, onSelect}: TastingFooterProps): ReactElement {
+  const navigator = useNavigator();
+  const {isWide} = useLayout();
+  const nextSection = SECTIONS[SECTIONS.indexOf(section) + 1];
+  const Container = isWide ? Row : Stack;
+  return (
+    <Container gap={isWide ? 'xl' : 'sm'}>
+      <Stack isFlexible={isWide}>
+        <LastSentence entry={entry} section={section} />
+      </Stack>
+      <FooterActions>
+        <Button
+          label={nextSection ? SECTION_LABELS[nextSection] : 'Finish'}
+          trailingIcon="arrowRight"
+          isFlexible
+          onPress={() =>
+            nextSection ? onSelect(nextSection) : navigator.navigate({name: 'Review', ...entry.routeParams})
+          }
+        />
+      </FooterActions>
+    </Container>
+  );
+}

@@ -1,0 +1,26 @@
+import {useContext, useEffect, useRef, type RefObject} from 'react';
+import type {View} from 'react-native';
+import {ViewportContext} from '../../components/ViewportContext';
+import {useStores} from '../shared/ScreenContext';
+
+/** Returns the ref of a view that scrolls into sight when Review links to `descriptorId`. Call it in an observer. */
+export function useScrollTarget(descriptorId: string): RefObject<View | null> {
+  const {tasting} = useStores();
+  const {height, revealView} = useContext(ViewportContext);
+  const viewRef = useRef<View>(null);
+  const isTarget = tasting.isScrollTarget(descriptorId);
+
+  useEffect(() => {
+    if (!isTarget || !height) {
+      return undefined;
+    }
+    // The screen scrolls to its top on a step change, in an effect that runs after this one.
+    const frameId = requestAnimationFrame(() => {
+      revealView(viewRef.current);
+      tasting.setScrollTarget(null);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [height, isTarget, revealView, tasting]);
+
+  return viewRef;
+}
