@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
+import {useEffect, useSyncExternalStore} from 'react';
 import type {TopBar} from '../../services';
 import {useNavigator, useServices} from './ScreenContext';
 
@@ -7,19 +7,10 @@ export function useIsActive(): boolean {
   return useSyncExternalStore(subscribe, isActive);
 }
 
-/** Updates the native top bar only when its visible content changes; its actions always call the latest handlers. */
+/** Runs after every render, so the actions call the latest handlers. The navigation driver skips unchanged content. */
 export function useTopBar(topBar: TopBar): void {
   const {setTopBar} = useNavigator();
-  const pressAction = useEffectEvent((index: number) => topBar.actions?.[index]?.onPress());
-  const applyTopBar = useEffectEvent(() =>
-    setTopBar({
-      ...topBar,
-      actions: topBar.actions?.map((action, index) => ({...action, onPress: () => pressAction(index)})),
-    }),
-  );
-  const visibleContent = JSON.stringify(topBar);
-
-  useEffect(() => applyTopBar(), [visibleContent]);
+  useEffect(() => setTopBar(topBar));
 }
 
 /** Makes Cancel and Android's back button ask before they discard unsaved changes. */
