@@ -31,7 +31,7 @@ export function EmptyState({title, message, glassCount = 1, children}: EmptyStat
       <Text color="textMuted" align="center">
         {message}
       </Text>
-      {children}
+      {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -44,9 +44,10 @@ const styles = StyleSheet.create(({colors}) => ({
     justifyContent: 'center',
     gap: SPACING.md,
     width: '100%',
-    maxWidth: 340,
+    maxWidth: 300,
     paddingVertical: SPACING.xl,
   },
+  actions: {alignItems: 'center', gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.sm},
   illustration: {alignItems: 'center', marginBottom: SPACING.sm},
   tray: (glassCount: number) => ({
     width: glassCount * 64 + 16,

@@ -43,7 +43,7 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => {
         const isSelected = option.value === selectedValue;
-        const longestWordLength = Math.max(...option.label.split(/[ -]/).map(word => word.length));
+        const longestWordLength = Math.max(...option.label.split(/[\s-]/).map(word => word.length));
         const minWidth = Math.max(MIN_TOUCH_SIZE, longestWordLength * CHARACTER_WIDTH * fontScale) + SPACING.xs;
         const unselectedColor = option.isExpected ? 'inStyleTint' : 'controlBackground';
         const unselectedTextColor = option.isExpected ? 'inStyle' : 'textMuted';

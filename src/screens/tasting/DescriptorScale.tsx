@@ -27,8 +27,9 @@ const VERDICT_OPTIONS = [
   {value: false, label: 'Inappropriate'},
 ];
 
+/** Shortens `label` and puts each word on its own line, so that five segments fit a 320 pt window. */
 function abbreviateLabel(label: string): string {
-  return capitalizeText(label.replace(/^moderate(ly)?/, 'mod.').replace('medium-', 'med. '));
+  return capitalizeText(label.replace(/^moderate(ly)?/, 'mod.').replace('medium-', 'med. ')).replace(' ', '\n');
 }
 
 function buildScaleOptions(descriptor: Descriptor, style: StyleProfile): SegmentOption<number>[] {
