@@ -21,7 +21,16 @@ export class KeyIndex {
   }
 
   removeKey(key: string): void {
-    this.keysByPrefix.get(getParentPrefix(key))?.delete(key);
+    const prefix = getParentPrefix(key);
+    const siblingKeys = this.keysByPrefix.get(prefix);
+    siblingKeys?.delete(key);
+    if (siblingKeys?.size === 0) {
+      this.keysByPrefix.delete(prefix);
+    }
+  }
+
+  hasKey(key: string): boolean {
+    return this.keysByPrefix.get(getParentPrefix(key))?.has(key) ?? false;
   }
 
   /** Lists the keys directly under `parentPrefix`, which ends with a slash. */
@@ -29,8 +38,14 @@ export class KeyIndex {
     return [...(this.keysByPrefix.get(parentPrefix) ?? [])];
   }
 
-  /** Lists every key that starts with `prefix`. It scans all keys. */
+  /** Lists the parent prefixes that start with `prefix` and have at least one key. */
+  findParentPrefixes(prefix: string): string[] {
+    return [...this.keysByPrefix.keys()].filter(parentPrefix => parentPrefix.startsWith(prefix));
+  }
+
+  /** Lists every key that starts with `prefix`, at any depth. */
   findKeys(prefix: string): string[] {
-    return [...this.keysByPrefix.values()].flatMap(keys => [...keys]).filter(key => key.startsWith(prefix));
+    const parentPrefixes = new Set([getParentPrefix(prefix), ...this.findParentPrefixes(prefix)]);
+    return [...parentPrefixes].flatMap(parent => this.listChildKeys(parent)).filter(key => key.startsWith(prefix));
   }
 }

@@ -1,10 +1,11 @@
 import type {KeyValueStorage} from '../services';
-import {KeyIndex} from './KeyIndex';
+import {AtomicStorage} from './AtomicStorage';
+import type {KeyIndex} from './KeyIndex';
 import {getBackupKey} from './keys';
 import {decodeRecord, encodeRecord, type RecordType, type StorageChange} from './recordFormat';
 
 export interface ReadProblem {
-  /** `corrupt`: moved to a backup key. `newer` and `unreadable`: left untouched, and protected from overwriting. */
+  /** `corrupt`: moved to a backup key. `newer` and `unreadable`: left untouched, and protected from writes. */
   status: 'corrupt' | 'newer' | 'unreadable';
   recordLabel: string;
 }
@@ -14,24 +15,35 @@ export class ProtectedRecordError extends Error {
     key: string,
     readonly status: ReadProblem['status'],
   ) {
-    super(`key "${key}" holds a record with status "${status}" and must not be overwritten`);
+    super(`key "${key}" holds a record with status "${status}" and must not be overwritten or removed`);
   }
 }
 
-/** Validated reads and all-or-nothing writes on top of the key-value storage. */
+/** Validates each record on read, and refuses to overwrite or remove one that it could not read. */
 export class RecordStorage {
   readonly keys: KeyIndex;
+  /** Increases with each write, so a caller can detect writes during an `await`. */
+  revision = 0;
+  private readonly storage: AtomicStorage;
   private readonly protectedKeys = new Map<string, ReadProblem['status']>();
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    storage: KeyValueStorage,
     private readonly getTimestamp: () => string,
     private readonly reportProblem: (problem: ReadProblem) => void,
   ) {
-    this.keys = new KeyIndex(storage.getAllKeys());
+    this.storage = new AtomicStorage(storage);
+    this.keys = this.storage.keys;
+    if (!this.storage.loadJournal(getTimestamp)) {
+      reportProblem({status: 'corrupt', recordLabel: 'change'});
+    }
+    this.storage.eraseDeletedValues();
   }
 
-  /** Returns null for a record that is missing or cannot be used. `buildReplacement` supersedes a corrupt one. */
+  /**
+   * Returns null for a record that is missing or cannot be used. `buildReplacement` supersedes a corrupt one.
+   * A successful read lifts the protection of `key`, so the caller must keep the result as its state.
+   */
   readRecord<Value extends object>(type: RecordType<Value>, key: string, buildReplacement?: () => Value): Value | null {
     this.protectedKeys.delete(key);
     try {
@@ -59,44 +71,35 @@ export class RecordStorage {
   }
 
   readText(key: string): string | null {
-    return this.storage.getString(key) ?? null;
+    return this.storage.readText(key);
   }
 
-  /** Applies `changes` in order. If one throws, reverts the applied ones and rethrows. */
+  /** Stores all of `changes`, or throws and stores none. */
   writeChanges(changes: readonly StorageChange[]): void {
-    const reversals: StorageChange[] = [];
-    try {
-      changes.forEach((change, index) => {
-        // The last change never needs a reversal, so a single write costs no read.
-        const previousText = index < changes.length - 1 ? this.readText(change.key) : null;
-        this.writeChange(change);
-        reversals.push({key: change.key, text: previousText});
-      });
-    } catch (error) {
-      reversals.reverse().forEach(reversal => this.applyChange(reversal));
-      throw error;
-    }
+    this.assertWritable(changes.map(({key}) => key));
+    this.storage.writeChanges(changes);
+    this.revision++;
   }
 
-  compact(): void {
-    this.storage.compact();
+  /** Deletes all of `keys`, or throws and deletes none. `eraseDeletedValues` must follow. */
+  deleteKeys(keys: readonly string[]): void {
+    this.assertWritable(keys);
+    this.storage.deleteKeys(keys);
+    this.revision++;
   }
 
-  private writeChange(change: StorageChange): void {
-    const status = this.protectedKeys.get(change.key);
-    if (status !== undefined && change.text !== null) {
-      throw new ProtectedRecordError(change.key, status);
-    }
-    this.applyChange(change);
+  /** Returns false if the erasure failed. The next call or launch repeats it. */
+  eraseDeletedValues(): boolean {
+    return this.storage.eraseDeletedValues();
   }
 
-  private applyChange({key, text}: StorageChange): void {
-    if (text === null) {
-      this.storage.remove(key);
-      this.keys.removeKey(key);
-    } else {
-      this.storage.set(key, text);
-      this.keys.addKey(key);
+  /** Throws a `ProtectedRecordError` for the first of `keys` whose record could not be read. */
+  assertWritable(keys: readonly string[]): void {
+    for (const key of keys) {
+      const status = this.protectedKeys.get(key);
+      if (status !== undefined) {
+        throw new ProtectedRecordError(key, status);
+      }
     }
   }
 

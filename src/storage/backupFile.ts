@@ -2,16 +2,18 @@ import {strToU8} from 'fflate';
 import {z} from 'zod';
 import {decodeText} from '../domain/decodeText';
 import {timestampSchema} from '../domain/fieldSchemas';
-import {ACTIVE_ENTRY_KEY} from './keys';
-import {getFormatVersion, parseJson} from './recordFormat';
+import {ACTIVE_ENTRY_KEY, COMPACTION_KEY} from './keys';
+import {FORMAT_VERSION, getFormatVersion, parseJson} from './recordFormat';
 import type {RecordStorage} from './RecordStorage';
 
 const BACKUP_FORMAT = 'beer-scoresheet-backup';
-const BACKUP_FORMAT_VERSION = 1;
+/** `decodeText` yields this for invalid UTF-8. A backup holds the judge's own U+FFFD only as a JSON escape. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+const DEVICE_KEYS = [ACTIVE_ENTRY_KEY, COMPACTION_KEY];
 
 const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+  formatVersion: z.literal(FORMAT_VERSION),
   createdAt: timestampSchema,
   /** The stored text of each key, so storage and backups share one record format and one migration path. */
   records: z.record(z.string(), z.string()),
@@ -20,10 +22,10 @@ const backupSchema = z.object({
 export type Backup = z.infer<typeof backupSchema>;
 
 export function encodeBackup(storage: RecordStorage, createdAt: string): Uint8Array {
-  const keys = storage.keys.findKeys('').filter(key => key !== ACTIVE_ENTRY_KEY);
+  const keys = storage.keys.findKeys('').filter(key => !DEVICE_KEYS.includes(key));
   const records = Object.fromEntries(keys.map(key => [key, storage.readText(key) ?? '']));
-  const backup: Backup = {format: BACKUP_FORMAT, formatVersion: BACKUP_FORMAT_VERSION, createdAt, records};
-  return strToU8(JSON.stringify(backup, null, 1));
+  const backup: Backup = {format: BACKUP_FORMAT, formatVersion: FORMAT_VERSION, createdAt, records};
+  return strToU8(JSON.stringify(backup, null, 1).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd'));
 }
 
 export type BackupProblem = 'wrongFile' | 'truncated' | 'newer' | 'damaged';
@@ -35,12 +37,13 @@ export function decodeBackup(bytes: Uint8Array): Backup | BackupProblem {
   if (!decodeText(bytes.subarray(0, SIGNATURE_LENGTH)).includes(`"${BACKUP_FORMAT}"`)) {
     return 'wrongFile';
   }
-  const json = parseJson(decodeText(bytes));
+  const text = decodeText(bytes);
+  const json = parseJson(text);
   if (json === undefined) {
     return 'truncated';
   }
-  if ((getFormatVersion(json) ?? 0) > BACKUP_FORMAT_VERSION) {
+  if ((getFormatVersion(json) ?? 0) > FORMAT_VERSION) {
     return 'newer';
   }
-  return backupSchema.safeParse(json).data ?? 'damaged';
+  return text.includes(REPLACEMENT_CHARACTER) ? 'damaged' : (backupSchema.safeParse(json).data ?? 'damaged');
 }

@@ -5,7 +5,7 @@ import {flightSchema, type Flight} from '../domain/flight';
 import {profileSchema, type Profile} from '../domain/profile';
 import {ACTIVE_ENTRY_KEY, DESCRIPTORS_KEY, getEntryKey, getFlightKey, PROFILE_KEY} from './keys';
 
-/** Raising it requires a migration in `decodeRecord`: see docs/data.md. */
+/** Of records and of backup files. Raising it requires a migration in `decodeRecord`: see docs/data.md. */
 export const FORMAT_VERSION = 1;
 
 export interface RecordType<Value> {

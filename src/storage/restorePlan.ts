@@ -1,27 +1,21 @@
-import {getNameKey, type CustomDescriptor} from '../domain/customDescriptor';
 import type {Entry} from '../domain/entry';
-import {createRecoveredFlight} from '../domain/flight';
+import {idSchema} from '../domain/fieldSchemas';
+import {createRecoveredFlight, type Flight} from '../domain/flight';
 import type {Backup} from './backupFile';
 import {
   BACKUP_PREFIX,
   DESCRIPTORS_KEY,
   ENTRY_PREFIX,
   FLIGHT_PREFIX,
-  getBackupKey,
   getFlightKey,
+  parseFlightId,
   PROFILE_KEY,
 } from './keys';
-import {
-  decodeRecord,
-  DESCRIPTORS_RECORD,
-  encodeRecord,
-  ENTRY_RECORD,
-  FLIGHT_RECORD,
-  PROFILE_RECORD,
-  type RecordType,
-  type StorageChange,
-} from './recordFormat';
-import type {RecordStorage} from './RecordStorage';
+import {mergeDescriptors, replaceDescriptorIds, type DescriptorMerge} from './mergeDescriptors';
+import {mergeProfiles} from './mergeProfiles';
+import {DESCRIPTORS_RECORD, ENTRY_RECORD, FLIGHT_RECORD, PROFILE_RECORD, type StorageChange} from './recordFormat';
+import {ProtectedRecordError, type RecordStorage} from './RecordStorage';
+import {RestoreDraft} from './RestoreDraft';
 
 export interface MergeCounts {
   addedCount: number;
@@ -30,7 +24,6 @@ export interface MergeCounts {
 }
 
 export interface RestorePlan {
-  /** Descriptors, flights, then entries: an interrupted restore leaves no entry without what it refers to. */
   changes: StorageChange[];
   restoresProfile: boolean;
   addedDescriptorCount: number;
@@ -40,103 +33,125 @@ export interface RestorePlan {
   unreadableCount: number;
 }
 
-interface Merge extends MergeCounts {
-  changes: StorageChange[];
+type MergeSource = 'storage' | 'backup';
+
+interface FlightMerge {
+  counts: MergeCounts;
+  /** By flight id, for each flight whose table position differs: the source of the position that stays. */
+  positionSources: Map<string, MergeSource>;
 }
 
-function mergeRecords<Value extends {updatedAt: string}>(
-  storage: RecordStorage,
-  type: RecordType<Value>,
-  records: readonly Value[],
-): Merge {
-  const merge: Merge = {changes: [], addedCount: 0, updatedCount: 0};
-  for (const record of records) {
-    const key = type.getKey(record);
-    const storedRecord = storage.readRecord(type, key);
-    // A key that still has text without a readable record belongs to a newer version.
-    const isAdded = storedRecord === null && storage.readText(key) === null;
-    if (isAdded || (storedRecord !== null && storedRecord.updatedAt < record.updatedAt)) {
-      merge.changes.push(encodeRecord(type, record));
-      merge[isAdded ? 'addedCount' : 'updatedCount']++;
+function planProfile(draft: RestoreDraft, sharesFlights: boolean): boolean {
+  const backupProfile = draft.readBackupRecord(PROFILE_RECORD, PROFILE_KEY);
+  if (backupProfile === null) {
+    return false;
+  }
+  const storedProfile = draft.readStoredRecord(PROFILE_RECORD, PROFILE_KEY);
+  const profile =
+    typeof storedProfile === 'object' ? mergeProfiles(storedProfile, backupProfile, sharesFlights) : backupProfile;
+  return draft.putRecord(PROFILE_RECORD, profile);
+}
+
+function planDescriptors(draft: RestoreDraft): DescriptorMerge {
+  const backupDescriptors = draft.readBackupRecord(DESCRIPTORS_RECORD, DESCRIPTORS_KEY)?.descriptors ?? [];
+  const storedLibrary = draft.readStoredRecord(DESCRIPTORS_RECORD, DESCRIPTORS_KEY);
+  if (storedLibrary === 'newer' && backupDescriptors.length > 0) {
+    // The restored answers would refer to descriptors that cannot be added.
+    throw new ProtectedRecordError(DESCRIPTORS_KEY, storedLibrary);
+  }
+  const storedDescriptors = typeof storedLibrary === 'object' ? storedLibrary.descriptors : [];
+  const merge = mergeDescriptors(storedDescriptors, backupDescriptors);
+  if (merge.addedDescriptors.length > 0) {
+    draft.putRecord(DESCRIPTORS_RECORD, {descriptors: [...storedDescriptors, ...merge.addedDescriptors]});
+  }
+  return merge;
+}
+
+function planFlights(draft: RestoreDraft, backupFlights: readonly Flight[]): FlightMerge {
+  const merge: FlightMerge = {counts: {addedCount: 0, updatedCount: 0}, positionSources: new Map()};
+  for (const flight of backupFlights) {
+    const storedFlight = draft.readStoredRecord(FLIGHT_RECORD, getFlightKey(flight.id));
+    const isStored = typeof storedFlight === 'object';
+    const isBackupNewer = !isStored || flight.updatedAt > storedFlight.updatedAt;
+    if (isBackupNewer && draft.putRecord(FLIGHT_RECORD, flight)) {
+      merge.counts[isStored ? 'updatedCount' : 'addedCount']++;
+    }
+    if (isStored && storedFlight.position !== flight.position) {
+      merge.positionSources.set(flight.id, isBackupNewer ? 'backup' : 'storage');
     }
   }
   return merge;
 }
 
-/** A backup descriptor with the section and name of a stored one is that descriptor, under another id. */
-function mergeDescriptors(
-  storedDescriptors: readonly CustomDescriptor[],
-  backupDescriptors: readonly CustomDescriptor[],
-): {addedDescriptors: CustomDescriptor[]; storedIdsByBackupId: Map<string, string>} {
-  const storedIds = new Set(storedDescriptors.map(({id}) => id));
-  const storedIdsByName = new Map(storedDescriptors.map(descriptor => [getNameKey(descriptor), descriptor.id]));
-  const addedDescriptors: CustomDescriptor[] = [];
-  const storedIdsByBackupId = new Map<string, string>();
-  for (const descriptor of backupDescriptors.filter(({id}) => !storedIds.has(id))) {
-    const storedId = storedIdsByName.get(getNameKey(descriptor));
-    if (storedId === undefined) {
-      addedDescriptors.push(descriptor);
-    } else {
-      storedIdsByBackupId.set(descriptor.id, storedId);
-    }
+/** With equal `updatedAt` the judge's work is equal: the comments follow the table position, and the later export wins. */
+function isBackupEntryNewer(backupEntry: Entry, storedEntry: Entry, positionSource: MergeSource | undefined): boolean {
+  if (backupEntry.updatedAt !== storedEntry.updatedAt) {
+    return backupEntry.updatedAt > storedEntry.updatedAt;
   }
-  return {addedDescriptors, storedIdsByBackupId};
+  return positionSource === undefined
+    ? (backupEntry.exportRecord?.exportedAt ?? '') > (storedEntry.exportRecord?.exportedAt ?? '')
+    : positionSource === 'backup';
 }
 
-function replaceDescriptorIds(entry: Entry, replacementIds: ReadonlyMap<string, string>): Entry {
-  const answers = Object.entries(entry.answers).map(([id, answer]) => [replacementIds.get(id) ?? id, answer] as const);
-  return {...entry, answers: Object.fromEntries(answers)};
-}
-
-/** Computes the writes that merge `backup` into `storage`, where the later `updatedAt` wins. */
-export function planRestore(storage: RecordStorage, backup: Backup): RestorePlan {
-  const backupRecords = Object.entries(backup.records);
-  const rawChanges = backupRecords.filter(([key]) => key.startsWith(BACKUP_PREFIX)).map(([key, text]) => ({key, text}));
-  const decodeRecords = <Value>(type: RecordType<Value>, prefix: string): Value[] =>
-    backupRecords
-      .filter(([key]) => key.startsWith(prefix))
-      .flatMap(([key, text]) => {
-        const result = decodeRecord(type, key, text);
-        if (result.status === 'valid') {
-          return [result.record];
-        }
-        rawChanges.push({key: getBackupKey(key, backup.createdAt), text});
-        return [];
-      });
-
-  const storedDescriptors = storage.readRecord(DESCRIPTORS_RECORD, DESCRIPTORS_KEY)?.descriptors ?? [];
-  const backupDescriptors = decodeRecords(DESCRIPTORS_RECORD, DESCRIPTORS_KEY).flatMap(({descriptors}) => descriptors);
-  const {addedDescriptors, storedIdsByBackupId} = mergeDescriptors(storedDescriptors, backupDescriptors);
-  const descriptors = [...storedDescriptors, ...addedDescriptors];
-
-  const backupEntries = decodeRecords(ENTRY_RECORD, ENTRY_PREFIX).map(entry =>
-    replaceDescriptorIds(entry, storedIdsByBackupId),
-  );
-  const flightsByKey = new Map(
-    decodeRecords(FLIGHT_RECORD, FLIGHT_PREFIX).map(flight => [getFlightKey(flight.id), flight]),
-  );
-  for (const {flightId, createdAt} of backupEntries) {
-    if (!flightsByKey.has(getFlightKey(flightId))) {
-      flightsByKey.set(getFlightKey(flightId), createRecoveredFlight(flightId, new Date(createdAt)));
+function planEntries(
+  draft: RestoreDraft,
+  keys: Iterable<string>,
+  {positionSources}: FlightMerge,
+  {replacementIds}: DescriptorMerge,
+): MergeCounts {
+  const counts = {addedCount: 0, updatedCount: 0};
+  for (const key of keys) {
+    const backupEntry = draft.readBackupRecord(ENTRY_RECORD, key);
+    const storedResult = draft.readStoredRecord(ENTRY_RECORD, key);
+    const storedEntry = typeof storedResult === 'object' ? storedResult : null;
+    const usesBackup =
+      backupEntry !== null &&
+      (storedEntry === null || isBackupEntryNewer(backupEntry, storedEntry, positionSources.get(backupEntry.flightId)));
+    const newerEntry = usesBackup ? backupEntry : storedEntry;
+    const entry = newerEntry && replaceDescriptorIds(newerEntry, replacementIds);
+    if (entry !== null && entry !== storedEntry && draft.putRecord(ENTRY_RECORD, entry)) {
+      counts[storedEntry === null ? 'addedCount' : 'updatedCount']++;
     }
   }
+  return counts;
+}
 
-  const profile = mergeRecords(storage, PROFILE_RECORD, decodeRecords(PROFILE_RECORD, PROFILE_KEY));
-  const {changes: flightChanges, ...flights} = mergeRecords(storage, FLIGHT_RECORD, [...flightsByKey.values()]);
-  const {changes: entryChanges, ...entries} = mergeRecords(storage, ENTRY_RECORD, backupEntries);
-  const newRawChanges = rawChanges.filter(({key}) => storage.readText(key) === null);
+/** Returns a flight for each flight id in `keys`, so that each entry and each raw record is reachable and deletable. */
+function readBackupFlights(draft: RestoreDraft, keys: readonly string[], backupTime: Date): Flight[] {
+  return [...new Set(keys.map(parseFlightId))].flatMap(
+    id =>
+      draft.readBackupRecord(FLIGHT_RECORD, getFlightKey(id)) ??
+      (idSchema.safeParse(id).success ? createRecoveredFlight(id, backupTime) : []),
+  );
+}
+
+/** Computes the writes that merge `backup` into `storage`, and performs none. docs/data.md states the rules. */
+export function planRestore(storage: RecordStorage, backup: Backup, timestamp: string): RestorePlan {
+  const draft = new RestoreDraft(storage, backup, timestamp);
+  const findKeys = (prefix: string): string[] => Object.keys(backup.records).filter(key => key.startsWith(prefix));
+  const entryKeys = findKeys(ENTRY_PREFIX);
+  const flights = readBackupFlights(draft, [...findKeys(FLIGHT_PREFIX), ...entryKeys], new Date(backup.createdAt));
+
+  const restoresProfile = planProfile(
+    draft,
+    flights.some(({id}) => storage.keys.hasKey(getFlightKey(id))),
+  );
+  const descriptorMerge = planDescriptors(draft);
+  const flightMerge = planFlights(draft, flights);
+  // A stored entry has an id to replace if its descriptor library was lost and the judge added the descriptor again.
+  const mergedEntryKeys =
+    descriptorMerge.replacementIds.size > 0
+      ? new Set([...entryKeys, ...storage.keys.findKeys(ENTRY_PREFIX)])
+      : entryKeys.filter(key => backup.records[key] !== storage.readText(key));
+  const entries = planEntries(draft, mergedEntryKeys, flightMerge, descriptorMerge);
+  findKeys(BACKUP_PREFIX).forEach(key => draft.addUnreadableText(key, backup.records[key] ?? ''));
+
   return {
-    changes: [
-      ...profile.changes,
-      ...(addedDescriptors.length > 0 ? [encodeRecord(DESCRIPTORS_RECORD, {descriptors})] : []),
-      ...flightChanges,
-      ...entryChanges,
-      ...newRawChanges,
-    ],
-    restoresProfile: profile.changes.length > 0,
-    addedDescriptorCount: addedDescriptors.length,
-    flights,
+    changes: draft.changes,
+    restoresProfile,
+    addedDescriptorCount: descriptorMerge.addedDescriptors.length,
+    flights: flightMerge.counts,
     entries,
-    unreadableCount: newRawChanges.length,
+    unreadableCount: draft.unreadableCount,
   };
 }

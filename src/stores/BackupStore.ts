@@ -6,18 +6,19 @@ import {decodeBackup, encodeBackup, type Backup, type BackupProblem} from '../st
 import {BACKUP_DIRECTORY} from '../storage/filePaths';
 import {BACKUP_PREFIX} from '../storage/keys';
 import {planRestore, type RestorePlan} from '../storage/restorePlan';
-import type {FileDelivery} from './FileDelivery';
+import {RefusedFileError, type FileDelivery} from './FileDelivery';
 import {createReference} from './observables';
-import type {Persistence} from './Persistence';
+import {describeProtection, type Persistence} from './Persistence';
 
 const RESTORE_ERROR_TITLE = 'Could not restore';
+const MAX_BACKUP_SIZE = `${MAX_BACKUP_BYTES / 1_000_000} MB`;
 
 const PROBLEM_MESSAGES: Record<BackupProblem | 'tooLarge', string> = {
   wrongFile: 'This file is not a Scoresheet backup. Choose the file whose name starts with “scoresheet-backup”.',
   truncated: 'This backup is cut short or damaged. Copy the file to this device again.',
   damaged: 'This backup is damaged: its contents are not what the app saved.',
   newer: 'A newer version of the app made this backup. Update the app, then restore it.',
-  tooLarge: `This file is over ${MAX_BACKUP_BYTES / 1_000_000} MB, the most that a backup can be.`,
+  tooLarge: `This file is over ${MAX_BACKUP_SIZE}, the most that a backup can be.`,
 };
 
 function describePlan({restoresProfile, addedDescriptorCount, flights, entries, unreadableCount}: RestorePlan): string {
@@ -60,7 +61,7 @@ export class BackupStore {
   }
 
   async saveBackup(): Promise<boolean> {
-    const {services, records, toasts} = this.persistence;
+    const {services, toasts} = this.persistence;
     if (this.delivery.isBusy) {
       return false;
     }
@@ -70,7 +71,7 @@ export class BackupStore {
         mimeType: 'application/json',
         formatLabel: 'backup',
         confirmationTitle: null,
-        buildBytes: () => encodeBackup(records, this.persistence.getTimestamp()),
+        buildBytes: () => this.buildBackupBytes(),
       },
       'save',
     );
@@ -78,7 +79,7 @@ export class BackupStore {
       toasts.showSuccess('Backup saved');
     }
     // A copy that cannot be removed now is removed by the next backup or deletion.
-    await services.files.removePath(BACKUP_DIRECTORY).catch(() => undefined);
+    await this.persistence.queueFileTask(() => services.files.removePath(BACKUP_DIRECTORY)).catch(() => undefined);
     return isSaved;
   }
 
@@ -91,15 +92,26 @@ export class BackupStore {
     try {
       const backup = await this.pickBackup();
       return backup !== null && (await this.mergeBackup(backup));
-    } catch {
+    } catch (error) {
       this.persistence.toasts.showError(
         RESTORE_ERROR_TITLE,
-        'The file could not be read. Nothing was changed; try again.',
+        describeProtection(error) ?? 'The file could not be read. Nothing was changed; try again.',
       );
       return false;
     } finally {
       runInAction(() => this.restoringReference.set(false));
     }
+  }
+
+  private buildBackupBytes(): Uint8Array {
+    const bytes = encodeBackup(this.persistence.records, this.persistence.getTimestamp());
+    if (bytes.length > MAX_BACKUP_BYTES) {
+      throw new RefusedFileError(
+        `backup of ${bytes.length} bytes exceeds MAX_BACKUP_BYTES`,
+        `Your data is over ${MAX_BACKUP_SIZE}, the most that a backup can be. Export and delete some old flights, then try again.`,
+      );
+    }
+    return bytes;
   }
 
   private async pickBackup(): Promise<Backup | null> {
@@ -118,7 +130,9 @@ export class BackupStore {
 
   private async mergeBackup(backup: Backup): Promise<boolean> {
     const {records, services, toasts} = this.persistence;
-    const plan = planRestore(records, backup);
+    const buildPlan = (): RestorePlan => planRestore(records, backup, this.persistence.getTimestamp());
+    const plannedRevision = records.revision;
+    const plan = buildPlan();
     if (plan.changes.length === 0) {
       services.dialogs.showMessage('Nothing to restore', 'This device already has everything in this backup.');
       return false;
@@ -130,8 +144,12 @@ export class BackupStore {
       cancelLabel: 'Cancel',
       isDestructive: false,
     });
-    const isRestored =
-      isConfirmed && this.persistence.commitChanges(plan.changes, this.reloadStores, RESTORE_ERROR_TITLE);
+    if (!isConfirmed) {
+      return false;
+    }
+    // A plan from before a write would overwrite that write.
+    const {changes} = records.revision === plannedRevision ? plan : buildPlan();
+    const isRestored = this.persistence.commitChanges(changes, this.reloadStores, RESTORE_ERROR_TITLE);
     if (isRestored) {
       toasts.showSuccess('Backup restored');
     }

@@ -19,6 +19,7 @@ import {SECTIONS, type Section} from '../domain/sections';
 import type {StyleProfile} from '../domain/style';
 import {getStyleLabel, getStyleProfile} from '../guidelines/entryStyle';
 import {getEntryDirectory, getFlightExportDirectory} from '../storage/filePaths';
+import {getEntryKey} from '../storage/keys';
 import {encodeRecord, ENTRY_RECORD} from '../storage/recordFormat';
 import type {DescriptorStore} from './DescriptorStore';
 import type {FlightModel} from './FlightModel';
@@ -78,6 +79,11 @@ export class EntryModel {
     return {flightId: this.flight.id, entryId: this.id};
   }
 
+  /** False after a deletion. A late event from a closing screen must not write the entry again. */
+  get isStored(): boolean {
+    return this.persistence.records.keys.hasKey(getEntryKey(this.record));
+  }
+
   get entryIndex(): number {
     return this.flight.entries.indexOf(this);
   }
@@ -133,42 +139,49 @@ export class EntryModel {
   /** Stores the result of `edit`, one of the pure entry functions of the domain layer, in a single write. */
   applyEdit(edit: (entry: Entry, context: JudgingContext) => Entry): boolean {
     const record = edit(this.record, this.judgingContext);
-    return record === this.record || this.persistence.commitUpdates([this.prepareUpdate(record)]);
+    // Only this method advances `updatedAt`, by which a restore tells the judge's newer work from older.
+    return (
+      record === this.record ||
+      this.saveRecord({...record, updatedAt: this.persistence.getEditTimestamp(this.record.updatedAt)})
+    );
   }
 
-  /** Leaves `updatedAt` alone: opening a step is not newer work for a restore to preserve. */
   showSection(currentSection: Section): boolean {
-    const update = this.prepareUpdate({...this.record, currentSection}, this.record.updatedAt);
-    return currentSection === this.record.currentSection || this.persistence.commitUpdates([update]);
+    return currentSection === this.record.currentSection || this.saveRecord({...this.record, currentSection});
   }
 
   async updateSetup(setup: EntrySetup): Promise<boolean> {
-    const changedKeys = (Object.keys(setup) as (keyof EntrySetup)[]).filter(key => setup[key] !== this.record[key]);
-    if (changedKeys.length === 0) {
-      return true;
+    if (setup.entryNumber === this.record.entryNumber) {
+      return this.applySetup(setup);
     }
     // A file under the old number could be handed in for another brewer's beer.
-    if (
-      changedKeys.includes('entryNumber') &&
-      !(await this.persistence.removePaths(this.fileDirectories, 'Could not save'))
-    ) {
-      return false;
-    }
+    return this.persistence.queueFileTask(
+      async () =>
+        (await this.persistence.removePaths(this.fileDirectories, 'Could not save')) && this.applySetup(setup),
+    );
+  }
+
+  prepareUpdate(record: Entry): Update {
+    return {change: encodeRecord(ENTRY_RECORD, record), apply: () => this.setRecord(record)};
+  }
+
+  /** Shows `record`, which must be stored already. */
+  setRecord(record: Entry): void {
+    this.recordReference.set(record);
+  }
+
+  private applySetup(setup: EntrySetup): boolean {
     return this.applyEdit((entry, context) => {
-      if (!changedKeys.includes('styleId') && !changedKeys.includes('baseStyleId')) {
-        return applyPrintedChanges(entry, setup);
+      if (setup.styleId !== entry.styleId || setup.baseStyleId !== entry.baseStyleId) {
+        const changedEntry = {...entry, ...setup, hasChangedStyle: this.hasResults};
+        return recomputeResults(changedEntry, {...context, style: getStyleProfile(setup)}, SECTIONS);
       }
-      const hasChangedStyle = this.hasResults;
-      return recomputeResults(
-        {...entry, ...setup, hasChangedStyle},
-        {...context, style: getStyleProfile(setup)},
-        SECTIONS,
-      );
+      const isChanged = (Object.keys(setup) as (keyof EntrySetup)[]).some(key => setup[key] !== entry[key]);
+      return isChanged ? applyPrintedChanges(entry, setup) : entry;
     });
   }
 
-  prepareUpdate(changedRecord: Entry, updatedAt = this.persistence.getTimestamp()): Update {
-    const record = {...changedRecord, updatedAt};
-    return {change: encodeRecord(ENTRY_RECORD, record), apply: () => this.recordReference.set(record)};
+  private saveRecord(record: Entry): boolean {
+    return this.isStored && this.persistence.commitUpdates([this.prepareUpdate(record)]);
   }
 }

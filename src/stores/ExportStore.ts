@@ -13,7 +13,7 @@ import {layOutFlightSummary} from '../pdf/summaryLayout';
 import {writePdf} from '../pdf/writePdf';
 import {getEntryDirectory, getFlightExportDirectory} from '../storage/filePaths';
 import type {EntryModel} from './EntryModel';
-import type {DeliveryMethod, FileDelivery, OutgoingFile} from './FileDelivery';
+import {RefusedFileError, type DeliveryMethod, type FileDelivery, type OutgoingFile} from './FileDelivery';
 import type {FlightModel} from './FlightModel';
 import type {Persistence} from './Persistence';
 import type {ProfileStore} from './ProfileStore';
@@ -26,6 +26,8 @@ const MIME_TYPES = {pdf: 'application/pdf', csv: 'text/csv', zip: 'application/z
 function yieldToRenderer(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
+
+const DELETED_MESSAGE = 'This is no longer on your device.';
 
 export class ExportStore {
   constructor(
@@ -115,7 +117,7 @@ export class ExportStore {
     const exportedAt = this.persistence.getTimestamp();
     // An entry that was edited or deleted while the system sheet was open differs from the file.
     const updates = printedEntries
-      .filter(({entry, record}) => entry.record === record && entry.entryIndex >= 0)
+      .filter(({entry, record}) => entry.record === record && entry.isStored)
       .map(({entry, record, printedFields}) =>
         entry.prepareUpdate({...record, exportRecord: {...printedFields, exportedAt, filePath: file.path}}),
       );
@@ -123,6 +125,11 @@ export class ExportStore {
     if (isSaved) {
       const subject = entries.length === 1 ? 'Scoresheet' : formatCount(entries.length, 'scoresheet');
       this.persistence.toasts.showSuccess(`${subject} exported`);
+    } else {
+      this.persistence.toasts.showError(
+        'Could not mark as exported',
+        'The file went out, but the app could not record that. Check the free space on this device.',
+      );
     }
     return isSaved;
   }
@@ -169,10 +176,16 @@ export class ExportStore {
   }
 
   private writeSheet(entry: EntryModel): Uint8Array {
+    if (!entry.isStored) {
+      throw new RefusedFileError(`entry "${entry.id}" is deleted`, DELETED_MESSAGE);
+    }
     return writePdf([this.layOutSheet(entry)], `Scoresheet ${entry.record.entryNumber}`);
   }
 
   private writeSummary(flight: FlightModel, format: SummaryFormat): Uint8Array {
+    if (flight.isDeleted) {
+      throw new RefusedFileError(`flight "${flight.id}" is deleted`, DELETED_MESSAGE);
+    }
     const summary = this.buildSummary(flight);
     return format === 'csv'
       ? writeSummaryCsv(summary)

@@ -1,8 +1,7 @@
 import {runInAction} from 'mobx';
-import type {Services, StoredFile} from '../services';
+import type {StoredFile} from '../services';
 import {createReference} from './observables';
-import {RETRY_MESSAGE} from './Persistence';
-import type {ToastStore} from './ToastStore';
+import {RETRY_MESSAGE, type Persistence} from './Persistence';
 
 export type DeliveryMethod = 'share' | 'save';
 
@@ -14,14 +13,21 @@ export interface OutgoingFile extends StoredFile {
   buildBytes(): Uint8Array | Promise<Uint8Array>;
 }
 
+/** Thrown by `buildBytes` for a cause that a retry does not remove. */
+export class RefusedFileError extends Error {
+  constructor(
+    message: string,
+    readonly userMessage: string,
+  ) {
+    super(message);
+  }
+}
+
 /** Writes a file and hands it to a system sheet, one file at a time. */
 export class FileDelivery {
   private readonly busyReference = createReference(false);
 
-  constructor(
-    private readonly services: Services,
-    private readonly toasts: ToastStore,
-  ) {}
+  constructor(private readonly persistence: Persistence) {}
 
   get isBusy(): boolean {
     return this.busyReference.get();
@@ -29,7 +35,7 @@ export class FileDelivery {
 
   /** Resolves true only if the file went out. A failure shows a toast. */
   deliverFile(file: OutgoingFile, method: DeliveryMethod): Promise<boolean> {
-    const {documents} = this.services;
+    const {documents} = this.persistence.services;
     const errorTitle = `Could not ${method} ${file.formatLabel}`;
     return this.useFile(file, errorTitle, async storedFile => {
       const result = await (method === 'share' ? documents.shareFile(storedFile) : documents.saveFile(storedFile));
@@ -39,9 +45,9 @@ export class FileDelivery {
 
   async viewFile(file: OutgoingFile): Promise<void> {
     await this.useFile(file, `Could not open ${file.formatLabel}`, async storedFile => {
-      const isOpened = (await this.services.documents.viewFile(storedFile)) === 'opened';
+      const isOpened = (await this.persistence.services.documents.viewFile(storedFile)) === 'opened';
       if (!isOpened) {
-        this.toasts.showError(
+        this.persistence.toasts.showError(
           'No PDF viewer on this device',
           'You can still share the scoresheet or save it to files.',
         );
@@ -60,9 +66,10 @@ export class FileDelivery {
     }
     this.setBusy(true);
     try {
-      return (await this.writeFile(file)) && (await openSheet({path: file.path, mimeType: file.mimeType}));
+      const isWritten = await this.persistence.queueFileTask(() => this.writeFile(file));
+      return isWritten && (await openSheet({path: file.path, mimeType: file.mimeType}));
     } catch {
-      this.toasts.showError(errorTitle, 'Nothing was changed. Try again.');
+      this.persistence.toasts.showError(errorTitle, 'Nothing was changed. Try again.');
       return false;
     } finally {
       this.setBusy(false);
@@ -70,14 +77,17 @@ export class FileDelivery {
   }
 
   private async writeFile(file: OutgoingFile): Promise<boolean> {
+    const {files} = this.persistence.services;
+    const directory = file.path.slice(0, file.path.lastIndexOf('/'));
     try {
       const bytes = await file.buildBytes();
       // Emptying the directory removes an earlier export under another name.
-      await this.services.files.removePath(file.path.slice(0, file.path.lastIndexOf('/')));
-      await this.services.files.writeFile(file.path, bytes);
+      await files.removePath(directory);
+      await files.writeFile(file.path, bytes);
       return true;
-    } catch {
-      this.toasts.showError(`Could not save ${file.formatLabel}`, RETRY_MESSAGE);
+    } catch (error) {
+      const message = error instanceof RefusedFileError ? error.userMessage : RETRY_MESSAGE;
+      this.persistence.toasts.showError(`Could not save ${file.formatLabel}`, message);
       return false;
     }
   }
@@ -85,7 +95,7 @@ export class FileDelivery {
   private async confirmDelivery({confirmationTitle}: OutgoingFile): Promise<boolean> {
     return (
       confirmationTitle !== null &&
-      this.services.dialogs.requestConfirmation({
+      this.persistence.services.dialogs.requestConfirmation({
         title: confirmationTitle,
         message: 'This device does not report whether sharing finished.',
         confirmLabel: 'Yes',

@@ -4,7 +4,7 @@ import type {Flight, FlightFields} from '../domain/flight';
 import {MAX_ENTRIES_PER_FLIGHT} from '../domain/limits';
 import {redraftComments} from '../domain/results';
 import {compareText} from '../domain/text';
-import {BACKUP_PREFIX, getEntryKey, getEntryPrefix} from '../storage/keys';
+import {getBackupKeyPrefix, getEntryKey, getEntryPrefix} from '../storage/keys';
 import {encodeRecord, ENTRY_RECORD, FLIGHT_RECORD} from '../storage/recordFormat';
 import type {DescriptorStore} from './DescriptorStore';
 import {EntryModel} from './EntryModel';
@@ -14,6 +14,8 @@ import type {Persistence} from './Persistence';
 /** One stored flight. Its entries load on first use, so launch reads only the flights on screen. */
 export class FlightModel {
   readonly id: string;
+  /** A late event from a closing screen must not write the flight again. */
+  isDeleted = false;
   private readonly recordReference;
   private loadedEntries: IObservableValue<readonly EntryModel[]> | undefined;
 
@@ -32,7 +34,7 @@ export class FlightModel {
 
   /** In tasting order. */
   get entries(): readonly EntryModel[] {
-    return this.entriesReference.get();
+    return this.loadEntries().get();
   }
 
   get finalizedEntries(): EntryModel[] {
@@ -47,7 +49,8 @@ export class FlightModel {
     return Math.max(0, MAX_ENTRIES_PER_FLIGHT - this.entries.length);
   }
 
-  private get entriesReference(): IObservableValue<readonly EntryModel[]> {
+  /** Reads the entries from storage on the first call. */
+  loadEntries(): IObservableValue<readonly EntryModel[]> {
     this.loadedEntries ??= createReference<readonly EntryModel[]>(this.readEntries());
     return this.loadedEntries;
   }
@@ -63,7 +66,10 @@ export class FlightModel {
   }
 
   updateFlight(fields: Partial<FlightFields>): boolean {
-    const record = {...this.record, ...fields, updatedAt: this.persistence.getTimestamp()};
+    if (this.isDeleted) {
+      return false;
+    }
+    const record = {...this.record, ...fields, updatedAt: this.persistence.getEditTimestamp(this.record.updatedAt)};
     const entriesToRedraft = record.position === this.record.position ? [] : this.entries;
     return this.persistence.commitUpdates([
       ...entriesToRedraft.map(entry =>
@@ -75,6 +81,9 @@ export class FlightModel {
 
   /** Adds all of `setups` or none. Returns the new entries, or null on failure. */
   addEntries(setups: readonly EntrySetup[]): EntryModel[] | null {
+    if (this.isDeleted) {
+      return null;
+    }
     if (setups.length > this.remainingCapacity) {
       this.persistence.toasts.showError(
         'This flight is full',
@@ -96,41 +105,54 @@ export class FlightModel {
     const addedEntries = records.map(record => new EntryModel(record, this, this.persistence, this.descriptors));
     const isSaved = this.persistence.commitChanges(
       records.map(record => encodeRecord(ENTRY_RECORD, record)),
-      () => this.entriesReference.set([...this.entries, ...addedEntries]),
+      () => this.loadEntries().set([...this.entries, ...addedEntries]),
     );
     return isSaved ? addedEntries : null;
   }
 
   moveEntry(movedEntry: EntryModel, targetIndex: number): boolean {
+    if (!movedEntry.isStored) {
+      return false;
+    }
     const entries = this.entries.filter(entry => entry !== movedEntry);
     entries.splice(targetIndex, 0, movedEntry);
-    // Keeping `updatedAt` stops a reorder from outranking newer answers in a restored backup.
     const updates = entries.flatMap((entry, sortKey) =>
-      entry.record.sortKey === sortKey ? [] : [entry.prepareUpdate({...entry.record, sortKey}, entry.record.updatedAt)],
+      entry.record.sortKey === sortKey ? [] : [entry.prepareUpdate({...entry.record, sortKey})],
     );
     return this.persistence.commitChanges(
       updates.map(({change}) => change),
       () => {
         updates.forEach(update => update.apply());
-        this.entriesReference.set(entries);
+        this.loadEntries().set(entries);
       },
     );
   }
 
   deleteEntry(deletedEntry: EntryModel): Promise<boolean> {
     const key = getEntryKey(deletedEntry.record);
-    const backupKeys = this.persistence.records.keys.findKeys(`${BACKUP_PREFIX}${key}@`);
-    return this.persistence.deleteData(deletedEntry.fileDirectories, [...backupKeys, key], () =>
-      this.entriesReference.set(this.entries.filter(entry => entry !== deletedEntry)),
+    return this.persistence.deleteData(
+      deletedEntry.fileDirectories,
+      () => [...this.persistence.records.keys.findKeys(getBackupKeyPrefix(key)), key],
+      () => this.loadEntries().set(this.entries.filter(entry => entry !== deletedEntry)),
     );
   }
 
-  private readEntries(): EntryModel[] {
+  /** Shows `record` and the stored entries. The models keep their identity, so no caller holds an outdated one. */
+  reloadRecords(record: Flight): void {
+    this.recordReference.set(record);
+    this.loadedEntries?.set(this.readEntries(this.entries));
+  }
+
+  private readEntries(existingEntries: readonly EntryModel[] = []): EntryModel[] {
     const {records} = this.persistence;
     return records.keys
       .listChildKeys(getEntryPrefix(this.id))
       .flatMap(key => records.readRecord(ENTRY_RECORD, key) ?? [])
       .sort((left, right) => left.sortKey - right.sortKey || compareText(left.id, right.id))
-      .map(record => new EntryModel(record, this, this.persistence, this.descriptors));
+      .map(record => {
+        const entry = existingEntries.find(({id}) => id === record.id);
+        entry?.setRecord(record);
+        return entry ?? new EntryModel(record, this, this.persistence, this.descriptors);
+      });
   }
 }

@@ -1,6 +1,15 @@
-import {compareNewestFirst, createRecoveredFlight, type FlightFields} from '../domain/flight';
-import {BACKUP_DIRECTORY, getFlightDirectory} from '../storage/filePaths';
-import {ACTIVE_ENTRY_KEY, BACKUP_PREFIX, FLIGHT_PREFIX, getEntryPrefix, getFlightKey} from '../storage/keys';
+import {compareNewestFirst, createRecoveredFlight, type Flight, type FlightFields} from '../domain/flight';
+import {getFlightDirectory} from '../storage/filePaths';
+import {
+  ACTIVE_ENTRY_KEY,
+  BACKUP_PREFIX,
+  ENTRY_PREFIX,
+  FLIGHT_PREFIX,
+  getBackupKeyPrefix,
+  getEntryPrefix,
+  getFlightKey,
+  parseFlightId,
+} from '../storage/keys';
 import {ACTIVE_ENTRY_RECORD, encodeRecord, FLIGHT_RECORD} from '../storage/recordFormat';
 import type {DescriptorStore} from './DescriptorStore';
 import type {EntryModel} from './EntryModel';
@@ -36,15 +45,14 @@ export class FlightStore {
     return this.flightsReference.get().find(({id}) => id === flightId);
   }
 
-  /** Loads the flights that use `descriptorId`, and no others. */
+  /** Loads the flights that use `descriptorId`, and no others. Throws if an entry that may use it cannot be read. */
   findEntriesWithAnswer(descriptorId: string): EntryModel[] {
     const {records} = this.persistence;
-    return this.flightsReference
-      .get()
-      .filter(({id}) =>
-        records.keys.listChildKeys(getEntryPrefix(id)).some(key => records.readText(key)?.includes(descriptorId)),
-      )
-      .flatMap(flight => flight.entries.filter(({record}) => record.answers[descriptorId] !== undefined));
+    const keys = records.keys.findKeys(ENTRY_PREFIX).filter(key => records.readText(key)?.includes(descriptorId));
+    const flightIds = [...new Set(keys.map(parseFlightId))];
+    const entries = flightIds.flatMap(id => this.findFlight(id)?.entries ?? []);
+    records.assertWritable([...flightIds.map(getFlightKey), ...keys]);
+    return entries.filter(({record}) => record.answers[descriptorId] !== undefined);
   }
 
   setActiveEntry({routeParams}: EntryModel): void {
@@ -64,19 +72,22 @@ export class FlightStore {
     return isSaved ? flight : null;
   }
 
-  /** Removes the flight's key last, so an interrupted deletion leaves no entry without its flight. */
-  deleteFlight({id}: FlightModel): Promise<boolean> {
+  deleteFlight(deletedFlight: FlightModel): Promise<boolean> {
+    const {id} = deletedFlight;
     const {keys} = this.persistence.records;
     const isActive = this.activeEntryReference.get()?.flightId === id;
-    const deletedKeys = [
-      ...keys.findKeys(BACKUP_PREFIX + getEntryPrefix(id)),
-      ...keys.findKeys(`${BACKUP_PREFIX}${getFlightKey(id)}@`),
-      ...(isActive ? [ACTIVE_ENTRY_KEY] : []),
+    // Loading protects each entry that this version cannot show, so the judge never deletes one unseen.
+    deletedFlight.loadEntries();
+    const listKeys = (): string[] => [
       ...keys.listChildKeys(getEntryPrefix(id)),
+      ...keys.findKeys(BACKUP_PREFIX + getEntryPrefix(id)),
+      ...keys.findKeys(getBackupKeyPrefix(getFlightKey(id))),
+      ...(isActive ? [ACTIVE_ENTRY_KEY] : []),
       getFlightKey(id),
     ];
-    return this.persistence.deleteData([getFlightDirectory(id), BACKUP_DIRECTORY], deletedKeys, () => {
-      this.flightsReference.set(this.flightsReference.get().filter(flight => flight.id !== id));
+    return this.persistence.deleteData([getFlightDirectory(id)], listKeys, () => {
+      deletedFlight.isDeleted = true;
+      this.flightsReference.set(this.flightsReference.get().filter(flight => flight !== deletedFlight));
       if (isActive) {
         this.activeEntryReference.set(null);
       }
@@ -84,16 +95,31 @@ export class FlightStore {
   }
 
   reloadFlights(): void {
-    this.flightsReference.set(this.readFlights());
+    this.flightsReference.set(this.readFlights(this.flightsReference.get()));
   }
 
-  private readFlights(): readonly FlightModel[] {
-    const {records, services} = this.persistence;
-    return records.keys.listChildKeys(FLIGHT_PREFIX).flatMap(key => {
-      const record = records.readRecord(FLIGHT_RECORD, key, () =>
-        createRecoveredFlight(key.slice(FLIGHT_PREFIX.length), services.getCurrentTime()),
-      );
-      return record === null ? [] : new FlightModel(record, this.persistence, this.descriptors);
+  private readFlights(existingFlights: readonly FlightModel[] = []): readonly FlightModel[] {
+    const {keys} = this.persistence.records;
+    const flightsById = new Map(existingFlights.map(flight => [flight.id, flight]));
+    // The entry prefixes add each flight whose own key was lost.
+    const ids = new Set(
+      [...keys.listChildKeys(FLIGHT_PREFIX), ...keys.findParentPrefixes(ENTRY_PREFIX)].map(parseFlightId),
+    );
+    return [...ids].flatMap(id => {
+      const record = this.readFlight(id);
+      if (record === null) {
+        return [];
+      }
+      const flight = flightsById.get(id);
+      flight?.reloadRecords(record);
+      return flight ?? new FlightModel(record, this.persistence, this.descriptors);
     });
+  }
+
+  private readFlight(id: string): Flight | null {
+    const {records, services} = this.persistence;
+    const key = getFlightKey(id);
+    const buildReplacement = (): Flight => createRecoveredFlight(id, services.getCurrentTime());
+    return records.keys.hasKey(key) ? records.readRecord(FLIGHT_RECORD, key, buildReplacement) : buildReplacement();
   }
 }

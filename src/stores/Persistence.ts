@@ -1,6 +1,8 @@
 import {runInAction} from 'mobx';
 import {formatCount} from '../domain/text';
 import type {Services} from '../services';
+import {BACKUP_DIRECTORY} from '../storage/filePaths';
+import {getBackupKeyPrefix, JOURNAL_KEY} from '../storage/keys';
 import type {StorageChange} from '../storage/recordFormat';
 import {ProtectedRecordError, RecordStorage, type ReadProblem} from '../storage/RecordStorage';
 import type {ToastStore} from './ToastStore';
@@ -13,6 +15,11 @@ const READ_PROBLEM_MESSAGES: Record<ReadProblem['status'], string> = {
   unreadable: 'It is untouched. Close the app and open it again.',
 };
 
+/** Returns the message for a refused write to an unread record, or null for any other `error`. */
+export function describeProtection(error: unknown): string | null {
+  return error instanceof ProtectedRecordError ? READ_PROBLEM_MESSAGES[error.status] : null;
+}
+
 /** One write, and the change of observables that follows it. */
 export interface Update {
   change: StorageChange;
@@ -23,6 +30,7 @@ export interface Update {
 export class Persistence {
   readonly records: RecordStorage;
   private pendingProblems: ReadProblem[] = [];
+  private lastFileTask: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly services: Services,
@@ -39,17 +47,19 @@ export class Persistence {
     return this.services.getCurrentTime().toISOString();
   }
 
+  /** Returns the time of an edit. It follows `previousTimestamp` even if the device's clock is behind. */
+  getEditTimestamp(previousTimestamp: string): string {
+    const time = Math.max(this.services.getCurrentTime().getTime(), Date.parse(previousTimestamp) + 1);
+    return new Date(time).toISOString();
+  }
+
   /** Calls `applyChanges` only if all of `changes` are stored, so the screen always shows what is stored. */
   commitChanges(changes: readonly StorageChange[], applyChanges: () => void, errorTitle = 'Could not save'): boolean {
-    try {
-      this.records.writeChanges(changes);
-    } catch (error) {
-      const message = error instanceof ProtectedRecordError ? READ_PROBLEM_MESSAGES[error.status] : RETRY_MESSAGE;
-      this.toasts.showError(errorTitle, message);
-      return false;
+    const isStored = this.accessStorage(errorTitle, () => this.records.writeChanges(changes));
+    if (isStored) {
+      runInAction(applyChanges);
     }
-    runInAction(applyChanges);
-    return true;
+    return isStored;
   }
 
   commitUpdates(updates: readonly Update[]): boolean {
@@ -59,30 +69,58 @@ export class Persistence {
     );
   }
 
-  /** Removes `paths`, then `keys` in order, then their bytes. An interruption leaves no file without its record. */
-  async deleteData(paths: readonly string[], keys: readonly string[], applyChanges: () => void): Promise<boolean> {
-    const errorTitle = 'Could not delete';
-    if (!(await this.removePaths(paths, errorTitle))) {
-      return false;
-    }
-    const removals = keys.map(key => ({key, text: null}));
-    if (!this.commitChanges(removals, applyChanges, errorTitle)) {
-      return false;
-    }
-    try {
-      this.records.compact();
-    } catch {
-      this.toasts.showError('Deleted, but not yet erased', 'The space is erased with your next deletion.');
-    }
-    return true;
+  /** Runs `task` after all earlier ones, so an export cannot write a file between the steps of a deletion. */
+  queueFileTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastFileTask.then(task);
+    this.lastFileTask = result.catch(() => undefined);
+    return result;
   }
 
+  /** Removes `paths`, then the keys from `listKeys`, then their bytes. An interruption leaves no file without its record. */
+  deleteData(paths: readonly string[], listKeys: () => string[], applyChanges: () => void): Promise<boolean> {
+    const errorTitle = 'Could not delete';
+    const {records} = this;
+    return this.queueFileTask(async () => {
+      // A leftover backup file and a corrupt journal can hold the text of any record.
+      const isDeleted =
+        (await this.removePaths([...paths, BACKUP_DIRECTORY], errorTitle)) &&
+        this.accessStorage(errorTitle, () =>
+          records.deleteKeys([...listKeys(), ...records.keys.findKeys(getBackupKeyPrefix(JOURNAL_KEY))]),
+        );
+      if (!isDeleted) {
+        return false;
+      }
+      runInAction(applyChanges);
+      if (!records.eraseDeletedValues()) {
+        this.toasts.showError(
+          'Deleted, but not yet erased',
+          'Check the free space on this device. The app finishes erasing it the next time it opens.',
+        );
+      }
+      return true;
+    });
+  }
+
+  /** Call it inside `queueFileTask`. */
   async removePaths(paths: readonly string[], errorTitle: string): Promise<boolean> {
     try {
-      await Promise.all(paths.map(path => this.services.files.removePath(path)));
+      for (const path of paths) {
+        await this.services.files.removePath(path);
+      }
       return true;
     } catch {
       this.toasts.showError(errorTitle, 'A saved file could not be removed. Nothing was changed; try again.');
+      return false;
+    }
+  }
+
+  /** Returns false, after a toast, if `operation` throws. */
+  private accessStorage(errorTitle: string, operation: () => void): boolean {
+    try {
+      operation();
+      return true;
+    } catch (error) {
+      this.toasts.showError(errorTitle, describeProtection(error) ?? RETRY_MESSAGE);
       return false;
     }
   }

@@ -20,7 +20,7 @@ export class ProfileStore {
   }
 
   updateProfile(changes: Partial<Profile>): boolean {
-    const record = {...this.record, ...changes, updatedAt: this.persistence.getTimestamp()};
+    const record = {...this.record, ...changes, updatedAt: this.persistence.getEditTimestamp(this.record.updatedAt)};
     return this.persistence.commitChanges([encodeRecord(PROFILE_RECORD, record)], () =>
       this.recordReference.set(record),
     );

@@ -30,7 +30,7 @@ export function createStores(services: Services): Stores {
   const profile = new ProfileStore(persistence);
   const descriptors = new DescriptorStore(persistence);
   const flights = new FlightStore(persistence, descriptors);
-  const delivery = new FileDelivery(services, toasts);
+  const delivery = new FileDelivery(persistence);
   const reloadStores = (): void => {
     profile.reloadProfile();
     descriptors.reloadDescriptors();
