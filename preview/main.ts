@@ -2,8 +2,10 @@ import '../src/theme/configureTheme';
 import {createApp} from '../src/createApp';
 import {createPreviewServices} from './services/createPreviewServices';
 import {defineColorVariables} from './colorVariables';
+import {emulateFontScale} from './fontScale';
 
 defineColorVariables();
+emulateFontScale();
 const container = document.body.appendChild(document.createElement('div'));
 container.id = 'root';
 createApp(createPreviewServices(container));

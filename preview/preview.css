@@ -44,3 +44,13 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* Scales font size and line height, as a phone does. Chromium applies it only under mobile device emulation. */
+main {
+  text-size-adjust: calc(var(--fontScale) * 100%);
+}
+
+/* react-native-web drops maxFontSizeMultiplier, which the decorative style tile sets to 1.2. */
+main div[aria-hidden='true'] {
+  text-size-adjust: calc(min(var(--fontScale), 1.2) * 100%);
+}

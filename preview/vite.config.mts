@@ -34,13 +34,17 @@ const babelPlugin: Plugin = {
   },
 };
 
+// Some React Native libraries publish JSX in `.js` files.
+const MODULE_TYPES = {'.js': 'jsx'} as const;
+
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [babelPlugin],
   define: {__DEV__: 'true', global: 'globalThis'},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
   optimizeDeps: {
-    rolldownOptions: {plugins: [babelPlugin], moduleTypes: {'.js': 'jsx'}, resolve: {extensions: EXTENSIONS}},
+    rolldownOptions: {plugins: [babelPlugin], moduleTypes: MODULE_TYPES, resolve: {extensions: EXTENSIONS}},
   },
+  build: {rolldownOptions: {moduleTypes: MODULE_TYPES}},
   server: {host: '127.0.0.1'},
 });

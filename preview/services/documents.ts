@@ -1,4 +1,5 @@
 import type {DeliveryResult, DocumentService, StoredFile} from '../../src/services';
+import {getOption} from '../options';
 import {readFile} from './files';
 
 async function downloadFile(storedFile: StoredFile): Promise<DeliveryResult> {
@@ -21,7 +22,10 @@ function chooseFile(): Promise<File | undefined> {
 }
 
 export const documents: DocumentService = {
-  shareFile: downloadFile,
+  async shareFile(storedFile) {
+    const result = await downloadFile(storedFile);
+    return getOption('shareResult') === 'unconfirmed' ? 'unconfirmed' : result;
+  },
   saveFile: downloadFile,
   async viewFile(storedFile) {
     return window.open(URL.createObjectURL(await readFile(storedFile))) ? 'opened' : 'noViewer';
