@@ -30,6 +30,8 @@ export function ListInput({text, onChangeText, onParsed}: ListInputProps): React
     if (result.status === 'refused') {
       setError(result.message);
     } else {
+      // Edit list returns to this field, so it must hold the text of an opened file too.
+      onChangeText(listText);
       onParsed(result.rows, result.skippedLines);
     }
   };

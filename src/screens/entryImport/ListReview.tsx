@@ -16,7 +16,7 @@ import type {FlightModel} from '../../stores/FlightModel';
 import {SPACING} from '../../theme/tokens';
 import {FooterActions} from '../shared/FooterActions';
 import {ListScreen} from '../shared/Screen';
-import {useNavigator, useStores} from '../shared/ScreenContext';
+import {useNavigator, useServices, useStores} from '../shared/ScreenContext';
 import {ImportRow} from './ImportRow';
 
 const MAX_LISTED_SKIPPED_LINES = 200;
@@ -63,6 +63,7 @@ interface ListReviewProps {
 /** The second step of the import: what was understood, with each problem fixable in its row. */
 export function ListReview({flight, initialRows, skippedLines, onBack}: ListReviewProps): ReactElement {
   const {toasts} = useStores();
+  const {dialogs} = useServices();
   const navigator = useNavigator();
   const [rows, setRows] = useState(initialRows);
   // Read once: after adding, every row would be a duplicate while the modal closes.
@@ -83,6 +84,20 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
     if (navigator.isActive() && flight.addEntries(convertToSetups(rows))) {
       navigator.goBack();
       toasts.showSuccess(`${entryCountLabel} added`);
+    }
+  };
+  const editList = async (): Promise<void> => {
+    const isConfirmed =
+      rows === initialRows ||
+      (await dialogs.requestConfirmation({
+        title: 'Discard your corrections?',
+        message: 'The list goes back to how it was before you changed its lines here.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      onBack();
     }
   };
 
@@ -125,7 +140,7 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
       ListFooterComponent={skippedLines.length > 0 ? <SkippedLines skippedLines={skippedLines} /> : null}
       footer={
         <FooterActions>
-          <Button label="Edit list" variant="secondary" onPress={onBack} />
+          <Button label="Edit list" variant="secondary" onPress={editList} />
           <Button
             label={`Add ${entryCountLabel}`}
             isFlexible
