@@ -1,5 +1,6 @@
 import type {Answer} from './assessment';
-import {getAttributeId, type Descriptor} from './descriptor';
+import {getNameKey} from './customDescriptor';
+import {getAttributeId, type Descriptor, type DescriptorsById} from './descriptor';
 import type {Entry} from './entry';
 import type {RatingKey} from './ratings';
 import {recomputeResults, type JudgingContext} from './results';
@@ -23,8 +24,12 @@ function putAnswer(entry: Entry, descriptor: Descriptor, answer: Answer): Entry 
   };
 }
 
-/** A null `answer` makes `descriptor` unanswered. */
+/** A null `answer` makes `descriptor` unanswered. Repeating the stored answer returns `entry` itself. */
 export function setAnswer(entry: Entry, context: JudgingContext, descriptor: Descriptor, answer: Answer | null): Entry {
+  const storedAnswer = entry.answers[descriptor.id];
+  if (storedAnswer?.value === answer?.value && storedAnswer?.appropriate === answer?.appropriate) {
+    return entry;
+  }
   const changedEntry =
     answer === null
       ? {...entry, answers: omitAnswers(entry, id => id === descriptor.id)}
@@ -58,23 +63,33 @@ export function setAcceptedAdvice(entry: Entry, context: JudgingContext, accepte
   return recomputeResults({...entry, acceptedAdviceIds}, context, []);
 }
 
-/** Lists the aroma answers whose flavor descriptor of the same name is unanswered. */
+function findFlavorCounterpart(source: Descriptor, descriptors: DescriptorsById): Descriptor | undefined {
+  const nameKey = getNameKey({section: 'flavor', name: source.name});
+  return [...descriptors.values()].find(
+    descriptor =>
+      descriptor.section === 'flavor' && descriptor.scaleId === source.scaleId && getNameKey(descriptor) === nameKey,
+  );
+}
+
+/**
+ * Lists the aroma intensities whose flavor descriptor of the same name is unanswered. The judge's verdict is copied
+ * only to a custom descriptor without a default, which cannot be stored without one.
+ */
 export function listAromaCopies(
   entry: Entry,
   {descriptors}: JudgingContext,
 ): {descriptor: Descriptor; answer: Answer}[] {
-  const flavorDescriptors = [...descriptors.values()].filter(({section}) => section === 'flavor');
   const isFlavorFaultFree = entry.faultFreeSections.includes('flavor');
-  return Object.entries(entry.answers).flatMap(([id, {value, appropriate}]) => {
+  return Object.entries(entry.answers).flatMap(([id, answer]) => {
     const source = descriptors.get(id);
-    const descriptor =
-      source?.section === 'aroma' &&
-      flavorDescriptors.find(({name}) => name.toLowerCase() === source.name.toLowerCase());
+    const descriptor = source?.section === 'aroma' && findFlavorCounterpart(source, descriptors);
     if (!descriptor || entry.answers[descriptor.id] || (isFlavorFaultFree && descriptor.kind === 'fault')) {
       return [];
     }
-    const lacksVerdict = descriptor.defaultAppropriate === null && appropriate === null;
-    return lacksVerdict ? [] : [{descriptor, answer: {value, appropriate}}];
+    if (descriptor.defaultAppropriate === null) {
+      return answer.appropriate === null ? [] : [{descriptor, answer}];
+    }
+    return [{descriptor, answer: {value: answer.value, appropriate: null}}];
   });
 }
 

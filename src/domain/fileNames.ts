@@ -1,17 +1,26 @@
 import type {Entry} from './entry';
-import {compareText, removeAccents} from './text';
+import {compareText} from './text';
 
-/** Keeps a name of two parts under the 255-byte limit of file systems, at up to 3 bytes a character. */
+/** In UTF-16 code units of at most 3 bytes each, so two such parts stay under the 255-byte limit of file systems. */
 const MAX_PART_LENGTH = 32;
 const UPLOAD_NUMBER_LENGTH = 6;
 
-/** Reduces `text` to lower-case letters, digits and single hyphens. */
+/** Letters and digits. In many scripts, the combining marks after a letter are part of its spelling. */
+const WORD_PATTERN = /(?:\p{L}\p{M}*|\p{Nd})+/gu;
+
+function joinWithHyphens(text: string): string {
+  return text.match(WORD_PATTERN)?.join('-') ?? '';
+}
+
+/** Reduces `text` to lower-case letters, digits and single hyphens. Only Latin letters lose their accents. */
 function buildSlug(text: string): string {
-  const hyphenatedText = removeAccents(text)
-    .normalize()
+  const plainText = text
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, '-');
-  return [...hyphenatedText].slice(0, MAX_PART_LENGTH).join('').replace(/^-|-$/g, '');
+    .normalize('NFD')
+    .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
+    .normalize();
+  // The second pass removes a hyphen or half a surrogate pair that truncation leaves at the end.
+  return joinWithHyphens(joinWithHyphens(plainText).slice(0, MAX_PART_LENGTH));
 }
 
 export function buildFileStem(...parts: string[]): string {
@@ -24,6 +33,14 @@ function buildSheetStem(entryNumber: string, judgeName: string, usesUploadFileNa
     return buildFileStem(entrySlug, judgeName);
   }
   return /^\d+$/.test(entrySlug) ? entrySlug.padStart(UPLOAD_NUMBER_LENGTH, '0') : entrySlug;
+}
+
+function appendUnusedSuffix(stem: string, reservedStems: ReadonlySet<string>): string {
+  let suffix = 2;
+  while (reservedStems.has(`${stem}-${suffix}`)) {
+    suffix++;
+  }
+  return `${stem}-${suffix}`;
 }
 
 /**
@@ -42,14 +59,8 @@ export function buildSheetFileNames(
   const assignedStems = new Set<string>();
   const fileNames = new Map<string, string>();
   for (const {id, stem} of preferredStems) {
-    let uniqueStem = stem;
-    for (
-      let suffix = 2;
-      assignedStems.has(uniqueStem) || (uniqueStem !== stem && reservedStems.has(uniqueStem));
-      suffix++
-    ) {
-      uniqueStem = `${stem}-${suffix}`;
-    }
+    const uniqueStem = assignedStems.has(stem) ? appendUnusedSuffix(stem, reservedStems) : stem;
+    reservedStems.add(uniqueStem);
     assignedStems.add(uniqueStem);
     fileNames.set(id, `${uniqueStem}.pdf`);
   }

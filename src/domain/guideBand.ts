@@ -1,5 +1,6 @@
 import type {Assessment} from './assessment';
 import {FAIR, getBand, GOOD, VERY_GOOD, type Band} from './bands';
+import {formatNoun} from './comments/nouns';
 import type {Evaluation} from './evaluation';
 import {scaleRatings} from './ratings';
 import {computeDistance, getScaleLabel} from './scales';
@@ -22,15 +23,25 @@ function countDeviationSteps({descriptor, scale, value, range, verdict, deductio
   return range !== null && (descriptor.kind === 'fault' || value === 0) ? computeDistance(value, range) : 0;
 }
 
-function describeDeviation({descriptor, scale, value, verdict}: Assessment): string {
-  if (value === 0) {
-    return `A lack of ${descriptor.term} usually places a beer in`;
+/** Returns a noun phrase that takes a singular verb, also for a plural term or a custom name. */
+function formatSubject({descriptor, scale, value, verdict}: Assessment): string {
+  const label = getScaleLabel(scale, value);
+  const noun = formatNoun([descriptor]);
+  if (descriptor.scaleId === 'headSize') {
+    return value === 0 ? 'A missing head' : `A ${label} head`;
   }
-  const subject = `${capitalizeText(getScaleLabel(scale, value))} ${descriptor.term}`;
-  if (descriptor.kind === 'fault') {
-    return `${subject} usually places a beer in`;
+  if (verdict === 'tooLow') {
+    return `A lack of ${noun}`;
   }
-  return `${subject}, ${verdict === 'inappropriate' ? 'out of style' : 'off target'}: such a beer usually scores in`;
+  return descriptor.kind === 'fault' || descriptor.scaleId === 'retention'
+    ? `${capitalizeText(label)} ${noun}`
+    : `A ${label} level of ${noun}`;
+}
+
+/** Only a fault is self-evidently a flaw, so any other inappropriate descriptor is named as out of style. */
+function describeDeviation(assessment: Assessment): string {
+  const isOutOfStyle = assessment.verdict === 'inappropriate' && assessment.descriptor.kind !== 'fault';
+  return `${formatSubject(assessment)}${isOutOfStyle ? ' is out of style, which' : ''} usually places a beer in`;
 }
 
 function computeDeviationBand({assessments}: Evaluation): GuideBand | null {

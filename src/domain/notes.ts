@@ -18,29 +18,38 @@ function buildDeviationNote(assessment: Assessment): Note {
   return {descriptorId: descriptor.id, deductionTenths, text};
 }
 
-/** The style's own problems replace a fault's general causes, because they are more specific. */
-function buildCauseNotes({descriptor, value, verdict}: Assessment, style: StyleProfile): Note[] {
+function isDeviation({verdict}: Assessment): boolean {
+  return verdict !== 'inStyle' && verdict !== 'unspecified';
+}
+
+/**
+ * A common problem of the style matches on the value alone, whatever the judge's verdict. It replaces the general
+ * causes of a fault, because it is more specific.
+ */
+function buildCauseNotes(assessment: Assessment, style: StyleProfile): Note[] {
+  const {descriptor, value, verdict} = assessment;
   const causes = style.commonProblems
     .filter(({descriptorId}) => descriptorId === descriptor.id)
     .filter(({threshold, isDeficiency}) => (isDeficiency ? value <= threshold : value >= threshold))
     .map(({text}) => text);
-  if (causes.length === 0 && descriptor.likelyCauses !== null && verdict !== 'tooLow') {
+  const isExcessive = verdict === 'inappropriate' || verdict === 'tooHigh';
+  if (causes.length === 0 && descriptor.likelyCauses !== null && isExcessive) {
     causes.push(`likely from ${descriptor.likelyCauses}`);
   }
   return causes.map(cause => ({descriptorId: descriptor.id, deductionTenths: 0, text: `${descriptor.name}: ${cause}`}));
 }
 
-/** Returns the deviations from the style, most costly first, followed by their possible causes. */
+/** Returns the deviations from the style, most costly first, followed by possible causes. */
 export function buildNotes(evaluation: Evaluation, section: Section): Note[] {
   if (section === 'overall') {
     return [];
   }
-  const deviations = getSectionAssessments(evaluation, section)
-    .filter(({verdict}) => verdict !== 'inStyle' && verdict !== 'unspecified')
-    .sort((left, right) => right.deductionTenths - left.deductionTenths);
+  const assessments = getSectionAssessments(evaluation, section).sort(
+    (left, right) => right.deductionTenths - left.deductionTenths,
+  );
   return [
-    ...deviations.map(buildDeviationNote),
-    ...deviations.flatMap(assessment => buildCauseNotes(assessment, evaluation.style)),
+    ...assessments.filter(isDeviation).map(buildDeviationNote),
+    ...assessments.flatMap(assessment => buildCauseNotes(assessment, evaluation.style)),
   ];
 }
 

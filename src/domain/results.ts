@@ -1,7 +1,7 @@
 import {assessAnswers} from './assessment';
 import {draftComment} from './comments/draftComment';
 import type {DescriptorsById} from './descriptor';
-import {applyPrintedChanges, type Entry, type SectionResult} from './entry';
+import {applyPrintedChanges, getTotal, type Entry, type SectionResult} from './entry';
 import type {Evaluation} from './evaluation';
 import {buildNotes} from './notes';
 import type {TablePosition} from './position';
@@ -64,30 +64,41 @@ export function redraftComments(entry: Entry, context: JudgingContext): Entry {
 }
 
 function updateResult(entry: Entry, section: Section, changes: Partial<SectionResult>): Entry {
-  const result = {...entry.results[section], ...changes, hasChangedAnswers: false};
-  return applyPrintedChanges(entry, {results: {...entry.results, [section]: result}});
+  return applyPrintedChanges(entry, {results: {...entry.results, [section]: {...entry.results[section], ...changes}}});
 }
 
-/** A `score` that is null or equals the suggestion follows the suggestion again. */
+/**
+ * A `score` that is null or equals the suggestion follows the suggestion again. `hasChangedAnswers` stays set for an
+ * edited comment, which a new score does not bring up to date.
+ */
 export function setSectionScore(entry: Entry, section: Section, score: number | null): Entry {
-  const adjustedScore = score === entry.results[section].suggestedScore ? null : score;
-  return {...updateResult(entry, section, {adjustedScore}), scoresBeforeSetTotal: null};
+  const result = entry.results[section];
+  const adjustedScore = score === result.suggestedScore ? null : score;
+  const hasChangedAnswers = result.hasChangedAnswers && result.editedComment !== null;
+  return {...updateResult(entry, section, {adjustedScore, hasChangedAnswers}), scoresBeforeSetTotal: null};
 }
 
 export function setSectionComment(entry: Entry, section: Section, comment: string): Entry {
   const editedComment = comment === entry.results[section].draftedComment ? null : comment;
-  return updateResult(entry, section, {editedComment});
+  return updateResult(entry, section, {editedComment, hasChangedAnswers: false});
 }
 
+/** `hasChangedAnswers` stays set for an adjusted score, which a new comment does not bring up to date. */
 export function regenerateComment(entry: Entry, context: JudgingContext, section: Section): Entry {
   const draftedComment = draftComment(evaluateEntry(entry, context), section);
   const result = entry.results[section];
-  const isUnchanged = result.editedComment === null && result.draftedComment === draftedComment;
-  return isUnchanged ? entry : updateResult(entry, section, {draftedComment, editedComment: null});
+  if (result.editedComment === null && result.draftedComment === draftedComment) {
+    return entry;
+  }
+  const hasChangedAnswers = result.hasChangedAnswers && result.adjustedScore !== null;
+  return updateResult(entry, section, {draftedComment, editedComment: null, hasChangedAnswers});
 }
 
-/** Reviewing acknowledges the notices about changed answers and a changed style. */
+/** Reviewing acknowledges the notices about changed answers and a changed style. It needs a total. */
 export function markReviewed(entry: Entry): Entry {
+  if (getTotal(entry) === null) {
+    return entry;
+  }
   const results = mapSections(section => ({...entry.results[section], hasChangedAnswers: false}));
-  return applyPrintedChanges(entry, {results, isReviewed: true, hasChangedStyle: false});
+  return {...entry, results, isReviewed: true, hasChangedStyle: false};
 }

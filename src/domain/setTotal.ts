@@ -9,6 +9,46 @@ const DEDUCTION_WEIGHT = 2;
 
 type Scores = Record<Section, number>;
 
+interface Distribution {
+  initialScores: Scores;
+  scores: Scores;
+  sectionsWithDeductions: Section[];
+}
+
+function selectHighest(sections: readonly Section[], getPriority: (section: Section) => number): Section {
+  return sections.reduce((selected, section) => (getPriority(section) > getPriority(selected) ? section : selected));
+}
+
+/** No section reaches 0 while another can spare a point, and a faultless Appearance loses last. */
+function selectSectionToLower({initialScores, scores, sectionsWithDeductions}: Distribution): Section {
+  const candidates = SECTIONS.filter(
+    section => scores[section] > 0 && (section !== 'appearance' || sectionsWithDeductions.includes(section)),
+  );
+  if (candidates.length === 0) {
+    return 'appearance';
+  }
+  const candidatesAboveOne = candidates.filter(section => scores[section] > 1);
+  return selectHighest(candidatesAboveOne.length > 0 ? candidatesAboveOne : candidates, section => {
+    const weight = sectionsWithDeductions.includes(section) ? DEDUCTION_WEIGHT : 1;
+    const lostPoints = initialScores[section] - scores[section];
+    return (initialScores[section] * weight) / (lostPoints + 1);
+  });
+}
+
+/** A faultless Appearance gains first, then any section at 0. */
+function selectSectionToRaise({initialScores, scores, sectionsWithDeductions}: Distribution): Section {
+  const candidates = SECTIONS.filter(section => scores[section] < MAX_SECTION_SCORES[section]);
+  if (candidates.includes('appearance') && !sectionsWithDeductions.includes('appearance')) {
+    return 'appearance';
+  }
+  const candidatesAtZero = candidates.filter(section => scores[section] === 0);
+  return selectHighest(candidatesAtZero.length > 0 ? candidatesAtZero : candidates, section => {
+    const weight = sectionsWithDeductions.includes(section) ? 1 : DEDUCTION_WEIGHT;
+    const gainedPoints = scores[section] - initialScores[section];
+    return ((MAX_SECTION_SCORES[section] - initialScores[section]) * weight) / (gainedPoints + 1);
+  });
+}
+
 /**
  * Returns section scores that sum to `targetTotal`, starting from the current ones (the maximum where there is none).
  * Points move one at a time by the highest-averages method, which keeps each section's share proportional.
@@ -18,34 +58,18 @@ export function distributeTotal({results}: Entry, targetTotal: number): Scores {
     throw new RangeError(`targetTotal must be an integer in 0..${MAX_TOTAL}, received ${targetTotal}`);
   }
   const initialScores = mapSections(section => getFinalScore(results[section]) ?? MAX_SECTION_SCORES[section]);
-  const scores = {...initialScores};
-  const difference = SECTIONS.reduce((remainder, section) => remainder - scores[section], targetTotal);
-  const step = Math.sign(difference);
-
-  const hasDeductions = (section: Section): boolean => results[section].notes.some(note => note.deductionTenths > 0);
-  const isFaultlessAppearance = (section: Section): boolean => section === 'appearance' && !hasDeductions(section);
-  const computeQuotient = (section: Section): number => {
-    const capacity = step < 0 ? initialScores[section] : MAX_SECTION_SCORES[section] - initialScores[section];
-    const weight = hasDeductions(section) === step < 0 ? DEDUCTION_WEIGHT : 1;
-    return (capacity * weight) / (Math.abs(scores[section] - initialScores[section]) + 1);
-  };
-  // A lower tier moves first: a faultless Appearance loses last and gains first, and no section reaches 0 early.
-  const getTier = (section: Section): number => {
-    if (isFaultlessAppearance(section)) {
-      return step < 0 ? 2 : -2;
-    }
-    return Math.min(scores[section], scores[section] + step) === 0 ? -step : 0;
-  };
-
-  for (let movedCount = 0; movedCount < Math.abs(difference); movedCount++) {
-    const [nextSection] = SECTIONS.filter(
-      section => scores[section] !== (step < 0 ? 0 : MAX_SECTION_SCORES[section]),
-    ).sort((left, right) => getTier(left) - getTier(right) || computeQuotient(right) - computeQuotient(left));
-    if (nextSection !== undefined) {
-      scores[nextSection] += step;
-    }
+  const initialTotal = SECTIONS.reduce((sum, section) => sum + initialScores[section], 0);
+  const sectionsWithDeductions = SECTIONS.filter(section =>
+    results[section].notes.some(({deductionTenths}) => deductionTenths > 0),
+  );
+  const distribution = {initialScores, scores: {...initialScores}, sectionsWithDeductions};
+  for (let total = initialTotal; total > targetTotal; total--) {
+    distribution.scores[selectSectionToLower(distribution)]--;
   }
-  return scores;
+  for (let total = initialTotal; total < targetTotal; total++) {
+    distribution.scores[selectSectionToRaise(distribution)]++;
+  }
+  return distribution.scores;
 }
 
 function setScores(entry: Entry, scores: Record<Section, number | null>): Entry {

@@ -80,10 +80,10 @@ export function isRejectedByStyle(descriptor: Descriptor, style: StyleProfile): 
   if (style.inappropriate.includes(descriptor.id)) {
     return true;
   }
-  if (style.expectations[descriptor.id] !== undefined || (style.isOpenEnded && descriptor.kind === 'subdescriptor')) {
-    return false;
-  }
-  return descriptor.defaultAppropriate === false;
+  const isDefaultIgnored = style.isOpenEnded && descriptor.kind !== 'fault' && descriptor.kind !== 'custom';
+  return (
+    style.expectations[descriptor.id] === undefined && !isDefaultIgnored && descriptor.defaultAppropriate === false
+  );
 }
 
 /** Whether a complete sheet must answer `descriptor`. */

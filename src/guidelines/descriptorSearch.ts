@@ -1,11 +1,16 @@
 import type {Descriptor} from '../domain/descriptor';
 import {normalizeSearchText} from '../domain/text';
 
+/** Hyphens are dropped, so "lightstruck" finds Light-struck. */
+function normalizeText(text: string): string {
+  return normalizeSearchText(text).replace(/-/g, '');
+}
+
 /** Returns the descriptors that match by name, then those that match by everyday reference. */
 export function searchDescriptors(descriptors: readonly Descriptor[], query: string): Descriptor[] {
-  const words = normalizeSearchText(query).split(/\s+/);
+  const words = normalizeText(query).split(/\s+/);
   const containsWords = (text: string): boolean => {
-    const normalizedText = normalizeSearchText(text);
+    const normalizedText = normalizeText(text);
     // The stem finds "butter" from "buttery" and "skunk" from "skunky".
     return words.every(word => normalizedText.includes(word.length > 4 ? word.replace(/[sy]$/, '') : word));
   };

@@ -30,11 +30,19 @@ export function getStyleProfile({styleId, baseStyleId}: StyleIds): StyleProfile 
   return buildStyleProfile(resolveStyle(styleId), (baseStyleId !== null && findStyle(baseStyleId)) || null);
 }
 
-export function getStyleLabel({styleId, baseStyleId}: StyleIds): string {
-  const label = formatStyleLabel(resolveStyle(styleId));
+/** Returns null for a style that takes no base style, whatever `baseStyleId` is. */
+export function getAppliedBaseStyleId({styleId, baseStyleId}: StyleIds): string | null {
+  return resolveStyle(styleId).acceptsBaseStyle ? baseStyleId : null;
+}
+
+export function getStyleLabel(styleIds: StyleIds): string {
+  const label = formatStyleLabel(resolveStyle(styleIds.styleId));
+  const baseStyleId = getAppliedBaseStyleId(styleIds);
   return baseStyleId === null ? label : `${label} (base: ${formatStyleLabel(resolveStyle(baseStyleId))})`;
 }
 
-export function findUnknownStyleId({styleId, baseStyleId}: StyleIds): string | null {
-  return [styleId, baseStyleId].find(id => id !== null && findStyle(id) === undefined) ?? null;
+export function findUnknownStyleId(styleIds: StyleIds): string | null {
+  return (
+    [styleIds.styleId, getAppliedBaseStyleId(styleIds)].find(id => id !== null && findStyle(id) === undefined) ?? null
+  );
 }
