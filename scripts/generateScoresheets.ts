@@ -3,13 +3,39 @@ import path from 'node:path';
 import {z} from 'zod';
 import {decodeText} from '../src/domain/decodeText';
 import {EMPTY_PROFILE} from '../src/domain/profile';
+import {getAppliedBaseStyleId} from '../src/guidelines/entryStyle';
 import {layOutScoresheet} from '../src/pdf/scoresheetLayout';
 import {writePdf} from '../src/pdf/writePdf';
-import {casesSchema} from './scoresheets/caseSchema';
+import {casesSchema, type ScoresheetCase} from './scoresheets/caseSchema';
 import {judgeCase} from './scoresheets/judgeCase';
 
+function formatError(error: unknown): string {
+  if (error instanceof z.ZodError) {
+    return z.prettifyError(error);
+  }
+  return error instanceof Error ? error.message : String(error);
+}
+
+function readCases(casesPath: string): ScoresheetCase[] {
+  try {
+    return casesSchema.parse(JSON.parse(decodeText(readFileSync(casesPath))));
+  } catch (error) {
+    throw new Error(`Cannot read cases from ${casesPath}:\n${formatError(error)}`, {cause: error});
+  }
+}
+
+function reportIgnoredBaseStyles(cases: readonly ScoresheetCase[]): void {
+  cases.forEach(({entry}, index) => {
+    if (getAppliedBaseStyleId(entry) !== entry.baseStyleId) {
+      console.error(`[${index}].entry.baseStyleId is ignored: style "${entry.styleId}" takes no base style`);
+    }
+  });
+}
+
 function generateScoresheets(casesPath: string, outputDirectory: string | undefined): void {
-  const results = casesSchema.parse(JSON.parse(decodeText(readFileSync(casesPath)))).map(judgeCase);
+  const cases = readCases(casesPath);
+  reportIgnoredBaseStyles(cases);
+  const results = cases.map(judgeCase);
   if (outputDirectory !== undefined) {
     mkdirSync(outputDirectory, {recursive: true});
     results.forEach(({sheet}, index) => {
@@ -27,11 +53,11 @@ function generateScoresheets(casesPath: string, outputDirectory: string | undefi
 }
 
 // npm runs a script in the project root; INIT_CWD is the directory in which the user ran npm.
-const [casesPath, outputDirectory] = process.argv
+const [casesPath, outputDirectory, ...extraArguments] = process.argv
   .slice(2)
   .map(argument => path.resolve(process.env.INIT_CWD ?? '', argument));
 
-if (casesPath === undefined) {
+if (casesPath === undefined || extraArguments.length > 0) {
   console.error('Usage: npm run -s generate:scoresheets -- CASES.json [OUTPUT_DIRECTORY]');
   process.exit(2);
 }
@@ -39,6 +65,6 @@ if (casesPath === undefined) {
 try {
   generateScoresheets(casesPath, outputDirectory);
 } catch (error) {
-  console.error(`${casesPath}: ${error instanceof z.ZodError ? z.prettifyError(error) : String(error)}`);
+  console.error(formatError(error));
   process.exitCode = 1;
 }

@@ -1,72 +1,83 @@
 import {z} from 'zod';
 import {isOnScale} from '../../src/domain/assessment';
-import {calendarDateSchema} from '../../src/domain/fieldSchemas';
-import {TABLE_POSITIONS} from '../../src/domain/position';
-import {RANKS} from '../../src/domain/profile';
+import {buildOptionalTextSchema, buildRequiredTextSchema} from '../../src/domain/fieldSchemas';
+import {flightFormSchema} from '../../src/domain/flight';
+import {MAX_LENGTHS} from '../../src/domain/limits';
+import {profileFormSchema} from '../../src/domain/profile';
 import {mapSections, MAX_SECTION_SCORES, MAX_TOTAL} from '../../src/domain/sections';
 import {BUILT_IN_DESCRIPTORS} from '../../src/guidelines/descriptorCatalog';
 import {findStyle} from '../../src/guidelines/styleCatalog';
 
-const optionalTextSchema = z.string().nullable().default(null);
+const profileFields = profileFormSchema.shape;
+const flightFields = flightFormSchema.shape;
 const ratingSchema = z.int().min(1).max(5).nullable().default(null);
-const valueSchema = z.int().min(0);
+
+/** Passes a null or missing value to `fieldSchema` as the empty text of its form field. */
+function allowMissingText(fieldSchema: z.ZodType<string | null, string>): z.ZodType<string | null> {
+  return z
+    .string()
+    .nullish()
+    .transform(text => text ?? '')
+    .pipe(fieldSchema);
+}
 
 const styleIdSchema = z.string().refine(id => findStyle(id) !== undefined, {
   error: ({input}) => `unknown style id "${String(input)}"`,
 });
 
-const answersSchema = z
-  .record(
-    z.string(),
-    z.union([
-      valueSchema.transform(value => ({value, appropriate: null})),
-      z.object({value: valueSchema, appropriate: z.boolean().nullable().default(null)}),
-    ]),
-  )
-  .superRefine((answers, context) => {
-    for (const [id, answer] of Object.entries(answers)) {
-      const descriptor = BUILT_IN_DESCRIPTORS.get(id);
-      if (descriptor === undefined || !isOnScale(descriptor, answer)) {
-        const message = descriptor
-          ? `value ${answer.value} is outside the scale of "${id}"`
-          : `unknown descriptor id "${id}"`;
-        context.addIssue({code: 'custom', path: [id], message});
-      }
+const answerSchema = z.preprocess(
+  answer => (typeof answer === 'object' ? answer : {value: answer}),
+  z.strictObject({value: z.int().min(0), appropriate: z.boolean().nullable().default(null)}),
+);
+
+const answersSchema = z.record(z.string(), answerSchema).superRefine((answers, context) => {
+  for (const [id, answer] of Object.entries(answers)) {
+    const descriptor = BUILT_IN_DESCRIPTORS.get(id);
+    if (descriptor === undefined || !isOnScale(descriptor, answer)) {
+      const message = descriptor
+        ? `value ${answer.value} is outside the scale of "${id}"`
+        : `unknown descriptor id "${id}"`;
+      context.addIssue({code: 'custom', path: [id], message});
     }
-  });
+  }
+});
 
 const sectionOverridesSchema = z.strictObject(
   mapSections(section =>
     z
-      .object({score: z.int().min(0).max(MAX_SECTION_SCORES[section]).optional(), comment: z.string().optional()})
+      .strictObject({score: z.int().min(0).max(MAX_SECTION_SCORES[section]).optional(), comment: z.string().optional()})
       .optional(),
   ),
 );
 
-const caseSchema = z.object({
-  judge: z.object({
-    name: z.string(),
-    judgeId: optionalTextSchema,
-    rank: z.enum(RANKS).default('No rank'),
-    email: optionalTextSchema,
+const caseSchema = z.strictObject({
+  judge: z.strictObject({
+    name: profileFields.name,
+    judgeId: allowMissingText(profileFields.judgeId),
+    rank: profileFields.rank.default('No rank'),
+    qualifications: profileFields.qualifications.default([]),
+    otherQualification: allowMissingText(profileFields.otherQualification),
+    email: allowMissingText(profileFields.email),
   }),
-  flight: z.object({
-    name: z.string(),
-    competitionName: optionalTextSchema,
-    date: calendarDateSchema,
-    position: z.enum(TABLE_POSITIONS),
+  flight: z.strictObject({
+    name: flightFields.name,
+    competitionName: allowMissingText(flightFields.competitionName),
+    date: flightFields.date,
+    position: flightFields.position,
   }),
-  entry: z.object({
-    id: z.string().optional(),
-    entryNumber: z.string(),
+  entry: z.strictObject({
+    id: z.string().nullish(),
+    entryNumber: buildRequiredTextSchema(MAX_LENGTHS.entryNumber, 'entryNumber must not be empty'),
     styleId: styleIdSchema,
     baseStyleId: styleIdSchema.nullable().default(null),
-    specialInfo: optionalTextSchema,
+    specialInfo: allowMissingText(buildOptionalTextSchema(MAX_LENGTHS.specialInfo)),
     isBottleAcceptable: z.boolean().default(false),
-    bottleNotes: optionalTextSchema,
+    bottleNotes: allowMissingText(buildOptionalTextSchema(MAX_LENGTHS.bottleNotes)),
   }),
   answers: answersSchema.default({}),
-  overallRatings: z.object({accuracy: ratingSchema, technical: ratingSchema, intangibles: ratingSchema}).nullish(),
+  overallRatings: z
+    .strictObject({accuracy: ratingSchema, technical: ratingSchema, intangibles: ratingSchema})
+    .nullish(),
   sectionOverrides: sectionOverridesSchema.nullish(),
   targetTotal: z.int().min(0).max(MAX_TOTAL).nullish(),
   acceptAdvice: z.boolean().default(false),
