@@ -1,3 +1,4 @@
+import {utf8toString} from '@exodus/bytes/utf8.js';
 import {strToU8} from 'fflate';
 import {z} from 'zod';
 import {decodeText} from '../domain/decodeText';
@@ -7,8 +8,6 @@ import {FORMAT_VERSION, getFormatVersion, parseJson} from './recordFormat';
 import type {RecordStorage} from './RecordStorage';
 
 const BACKUP_FORMAT = 'beer-scoresheet-backup';
-/** `decodeText` yields this for invalid UTF-8. A backup holds the judge's own U+FFFD only as a JSON escape. */
-const REPLACEMENT_CHARACTER = '\ufffd';
 const DEVICE_KEYS = [ACTIVE_ENTRY_KEY, COMPACTION_KEY];
 
 const backupSchema = z.object({
@@ -25,13 +24,22 @@ export function encodeBackup(storage: RecordStorage, createdAt: string): Uint8Ar
   const keys = storage.keys.findKeys('').filter(key => !DEVICE_KEYS.includes(key));
   const records = Object.fromEntries(keys.map(key => [key, storage.readText(key) ?? '']));
   const backup: Backup = {format: BACKUP_FORMAT, formatVersion: FORMAT_VERSION, createdAt, records};
-  return strToU8(JSON.stringify(backup, null, 1).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd'));
+  return strToU8(JSON.stringify(backup, null, 1));
 }
 
 export type BackupProblem = 'wrongFile' | 'truncated' | 'newer' | 'damaged';
 
 /** The format name is the first field, so this many characters identify a backup without parsing it. */
 const SIGNATURE_LENGTH = 200;
+
+function isValidUtf8(bytes: Uint8Array): boolean {
+  try {
+    utf8toString(bytes);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export function decodeBackup(bytes: Uint8Array): Backup | BackupProblem {
   if (!decodeText(bytes.subarray(0, SIGNATURE_LENGTH)).includes(`"${BACKUP_FORMAT}"`)) {
@@ -45,5 +53,6 @@ export function decodeBackup(bytes: Uint8Array): Backup | BackupProblem {
   if ((getFormatVersion(json) ?? 0) > FORMAT_VERSION) {
     return 'newer';
   }
-  return text.includes(REPLACEMENT_CHARACTER) ? 'damaged' : (backupSchema.safeParse(json).data ?? 'damaged');
+  // `decodeText` yields U+FFFD for invalid bytes, but the judge's own text may contain it too.
+  return text.includes('\ufffd') && !isValidUtf8(bytes) ? 'damaged' : (backupSchema.safeParse(json).data ?? 'damaged');
 }
