@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {StyleSheet} from 'react-native-unistyles';
 import {RADII, SPACING} from '../theme/tokens';
+import {useLayout} from '../theme/useLayout';
 import {LinkButton} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -14,10 +15,14 @@ interface BannerProps {
   children: ReactNode;
 }
 
+/** The action moves below a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 190;
+
 export function Banner({tone = 'accent', icon, action, children}: BannerProps): ReactElement {
+  const {fontScale} = useLayout();
   return (
     <View aria-live="polite" style={styles.banner(tone)}>
-      <View style={styles.message}>
+      <View style={styles.message(MIN_MESSAGE_WIDTH * fontScale)}>
         {icon && <Icon name={icon} size={18} color={TONES[tone].foreground} />}
         <Text variant="secondary">{children}</Text>
       </View>
@@ -37,5 +42,12 @@ const styles = StyleSheet.create(({colors}) => ({
     borderRadius: RADII.button,
     backgroundColor: colors[TONES[tone].background],
   }),
-  message: {flexDirection: 'row', gap: SPACING.sm, flexGrow: 1, flexBasis: '58%', paddingVertical: SPACING.md},
+  message: (flexBasis: number) => ({
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    flexGrow: 1,
+    flexBasis,
+    maxWidth: '100%',
+    paddingVertical: SPACING.md,
+  }),
 }));

@@ -7,10 +7,10 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const VARIANT_COLORS = {
-  primary: {background: 'accent', foreground: 'onAccent'},
-  secondary: {background: 'controlBackground', foreground: 'text'},
-  destructive: {background: 'offStyleTint', foreground: 'offStyle'},
+const VARIANTS = {
+  primary: {background: 'accent', foreground: 'onAccent', flexGrow: 4},
+  secondary: {background: 'controlBackground', foreground: 'text', flexGrow: 1},
+  destructive: {background: 'offStyleTint', foreground: 'offStyle', flexGrow: 1},
 } as const;
 
 interface ActionProps {
@@ -24,8 +24,8 @@ interface ActionProps {
 }
 
 interface ButtonProps extends ActionProps {
-  variant?: keyof typeof VARIANT_COLORS;
-  /** Takes the remaining width of a row. */
+  variant?: keyof typeof VARIANTS;
+  /** Shares the remaining width of a row, most of which goes to the primary button. */
   isFlexible?: boolean;
   isBusy?: boolean;
 }
@@ -33,7 +33,7 @@ interface ButtonProps extends ActionProps {
 export function Button(props: ButtonProps): ReactElement {
   const {label, accessibilityLabel = label, icon, trailingIcon, variant = 'primary', isFlexible = false} = props;
   const {isDisabled, isBusy, onPress} = props;
-  const {background, foreground} = VARIANT_COLORS[variant];
+  const {background, foreground, flexGrow} = VARIANTS[variant];
   const colors = useColors();
   return (
     <Touchable
@@ -41,7 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={styles.button(background, isFlexible)}
+      style={styles.button(background, isFlexible ? flexGrow : 0)}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
@@ -83,12 +83,12 @@ export function IconButton({label, icon, isPlain = false, isDisabled, onPress}: 
 }
 
 const styles = StyleSheet.create(({colors}) => ({
-  button: (background: keyof Colors, isFlexible: boolean) => ({
+  button: (background: keyof Colors, flexGrow: number) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    flexGrow: isFlexible ? 1 : 0,
+    flexGrow,
     maxWidth: '100%',
     minHeight: 52,
     paddingHorizontal: SPACING.lg,

@@ -57,7 +57,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Stack gap="none" isFlexible>
           <Text variant="headline">{title}</Text>
           {!!subtitle && (
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" numberOfLines={4}>
               {subtitle}
             </Text>
           )}

@@ -22,12 +22,19 @@ interface SegmentsProps<Value> {
   /** Undefined when nothing is selected. */
   selectedValue: Value | undefined;
   selectedColor?: keyof Colors;
+  /** Three segments a row. */
+  isGrid?: boolean;
   /** Also called for the selected segment. */
   onSelect(value: Value): void;
 }
 
-/** An upper estimate for the label font. A row wraps when its longest words would not fit. */
-const CHARACTER_WIDTH = 7.6;
+/** Above this text scale, five segments no longer fit a phone's width, so a row holds three at most. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
+/** Returns an upper estimate of the width of the longest word of `label`, so that a row wraps before a word breaks. */
+function estimateWordWidth(label: string): number {
+  return Math.max(...label.split(/[\s-]/).map(word => word.length)) * 7 + 8;
+}
 
 export const EXPECTED_HINT = 'Within the style’s range';
 
@@ -36,19 +43,18 @@ export function RangeUnderline({isVisible}: {isVisible: boolean}): ReactElement 
 }
 
 export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
-  const {label, options, selectedValue, selectedColor = 'text', onSelect} = props;
+  const {label, options, selectedValue, selectedColor = 'text', isGrid = false, onSelect} = props;
   const {fontScale} = useLayout();
   const hasRange = options.some(({isExpected}) => isExpected);
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => {
         const isSelected = option.value === selectedValue;
-        const longestWordLength = Math.max(...option.label.split(/[\s-]/).map(word => word.length));
-        const minWidth = Math.max(MIN_TOUCH_SIZE, longestWordLength * CHARACTER_WIDTH * fontScale) + SPACING.xs;
+        const minWidth = Math.max(MIN_TOUCH_SIZE, estimateWordWidth(option.label) * fontScale) + SPACING.xs;
         const unselectedColor = option.isExpected ? 'inStyleTint' : 'controlBackground';
         const unselectedTextColor = option.isExpected ? 'inStyle' : 'textMuted';
         return (
-          <View key={option.label} style={styles.cell(minWidth)}>
+          <View key={option.label} style={styles.cell(minWidth, isGrid || fontScale > MAX_SINGLE_ROW_FONT_SCALE)}>
             <Touchable
               role="radio"
               aria-label={option.accessibilityLabel ?? option.label}
@@ -77,7 +83,7 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
 
 const styles = StyleSheet.create(({colors}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginHorizontal: -2},
-  cell: (minWidth: number) => ({flexGrow: 1, flexBasis: 0, minWidth}),
+  cell: (minWidth: number, isGrid: boolean) => ({flexGrow: 1, flexBasis: isGrid ? '33%' : 0, minWidth}),
   segment: (color: keyof Colors) => ({
     flexGrow: 1,
     justifyContent: 'center',

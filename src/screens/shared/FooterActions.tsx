@@ -7,13 +7,18 @@ import type {DeliveryMethod} from '../../stores/FileDelivery';
 import {useLayout} from '../../theme/useLayout';
 import {useNavigator, useServices, useStores} from './ScreenContext';
 
-const WIDE_ACTIONS_WIDTH = 440;
+const COMPACT_WIDTH = 400;
 
-/** The buttons of a footer. On a wide window they sit at the right edge, under the thumb. */
-export function FooterActions({children}: {children: ReactNode}): ReactElement {
+interface FooterActionsProps {
+  /** For a screen that spans a tablet: its buttons stay at the right edge, under the thumb. */
+  isCompact?: boolean;
+}
+
+/** The buttons of a footer. */
+export function FooterActions({isCompact = false, children}: FooterActionsProps & {children: ReactNode}): ReactElement {
   const {isWide} = useLayout();
   return (
-    <View style={isWide ? {alignSelf: 'flex-end', width: WIDE_ACTIONS_WIDTH} : undefined}>
+    <View style={isWide && isCompact ? {alignSelf: 'flex-end', width: COMPACT_WIDTH} : undefined}>
       <Row wraps align="stretch">
         {children}
       </Row>
@@ -21,7 +26,7 @@ export function FooterActions({children}: {children: ReactNode}): ReactElement {
   );
 }
 
-interface DeliveryActionsProps {
+interface DeliveryActionsProps extends FooterActionsProps {
   isDisabled?: boolean;
   onDeliver(method: DeliveryMethod): Promise<unknown>;
 }
@@ -54,7 +59,7 @@ export const DeliveryActions = observer(function DeliveryActions({
 
   const sharedProps = {isFlexible: true, isDisabled: isDisabled || delivery.isBusy};
   return (
-    <FooterActions>
+    <FooterActions isCompact={isCompact}>
       <Button
         {...sharedProps}
         label="Save to files"

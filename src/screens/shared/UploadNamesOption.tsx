@@ -6,7 +6,7 @@ export function UploadNamesOption(props: {isChecked: boolean; onChange(isChecked
     <CheckRow
       {...props}
       label="Name files by entry number only"
-      hint="Like 000073.pdf, for organizers who ask for it. An upload then replaces another judge’s sheet of the same name."
+      hint="Like 000073.pdf, if the organizer asks. Your co-judge’s file may get the same name."
     />
   );
 }

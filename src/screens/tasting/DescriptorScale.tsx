@@ -5,7 +5,7 @@ import {Badge} from '../../components/Badge';
 import {FieldError} from '../../components/Field';
 import {Reveal} from '../../components/Motion';
 import {Segments, type SegmentOption} from '../../components/Segments';
-import {Row, Stack} from '../../components/Stack';
+import {Row} from '../../components/Stack';
 import {Heading, Text} from '../../components/Text';
 import {TONES} from '../../components/tones';
 import {Touchable} from '../../components/Touchable';
@@ -84,7 +84,7 @@ export const DescriptorScale = observer(function DescriptorScale({
   return (
     <View ref={containerRef} collapsable={false} style={{gap: SPACING.sm}}>
       <Row justify="space-between" wraps>
-        <Stack gap="none">
+        <View style={{maxWidth: '100%'}}>
           <Heading>
             {joinDetails([descriptor.name, (isColor && options[value ?? -1]?.accessibilityLabel) || null])}
           </Heading>
@@ -93,7 +93,7 @@ export const DescriptorScale = observer(function DescriptorScale({
               {capitalizeText(descriptor.reference)}
             </Text>
           )}
-        </Stack>
+        </View>
         {badge && isDetailed && <Badge {...badge} />}
         {badge && !isDetailed && (
           <Touchable

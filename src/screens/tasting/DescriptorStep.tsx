@@ -42,7 +42,7 @@ export const DescriptorStep = observer(function DescriptorStep({
   const {primaryGroups, secondaryGroups} = buildTastingGroups(section, descriptorsById, style);
   const cards = primaryGroups.map(group => <GroupCard key={group.key} entry={entry} section={section} group={group} />);
   // The right column also holds the secondary groups, so the left one takes the larger share of the cards.
-  const leftCardCount = Math.floor(cards.length / 2) + (section === 'appearance' ? 0 : 1);
+  const leftCardCount = Math.floor(cards.length / 2) + 1;
 
   return (
     <>

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {StyleSheet} from 'react-native-unistyles';
 import {Icon} from '../../components/Icon';
@@ -11,15 +11,19 @@ import {getFinalScore} from '../../domain/entry';
 import {MAX_SECTION_SCORES, SECTION_LABELS, SECTIONS, type Section} from '../../domain/sections';
 import type {EntryModel} from '../../stores/EntryModel';
 import {MIN_TOUCH_SIZE, RADII, SPACING, type Colors} from '../../theme/tokens';
+import {useLayout} from '../../theme/useLayout';
+import {useServices} from '../shared/ScreenContext';
 
 interface StepProps {
   entry: EntryModel;
+  currentSection: Section;
   onSelect(section: Section): void;
 }
 
-const StepTab = observer(function StepTab({entry, section, onSelect}: StepProps & {section: Section}) {
-  const isCurrent = entry.getField('currentSection') === section;
+const StepTab = observer(function StepTab({entry, section, currentSection, onSelect}: StepProps & {section: Section}) {
+  const isCurrent = section === currentSection;
   const score = getFinalScore(entry.getResult(section));
+  const {fontScale} = useLayout();
   const maxScore = MAX_SECTION_SCORES[section];
   const textProps = {
     variant: isCurrent ? 'captionStrong' : 'caption',
@@ -33,7 +37,7 @@ const StepTab = observer(function StepTab({entry, section, onSelect}: StepProps 
       aria-label={`${SECTION_LABELS[section]}, ${score === null ? 'no score yet' : `${score} of ${maxScore}`}`}
       aria-selected={isCurrent}
       onPress={() => onSelect(section)}
-      style={styles.tab}
+      style={styles.tab(fontScale)}
     >
       <View style={styles.indicator(isCurrent ? 'accent' : restingColor)} />
       <Text {...textProps}>{SECTION_LABELS[section]}</Text>
@@ -45,34 +49,55 @@ const StepTab = observer(function StepTab({entry, section, onSelect}: StepProps 
 });
 
 const SpecialInfoLine = observer(function SpecialInfoLine({entry}: {entry: EntryModel}) {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const {dialogs} = useServices();
   const specialInfo = entry.getField('specialInfo');
   if (specialInfo === null) {
     return null;
   }
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.specialInfo}>
+    <Touchable
+      accessibilityHint="Shows the special ingredients in full"
+      onPress={() => dialogs.showMessage('Special ingredients', specialInfo)}
+      style={styles.specialInfo}
+    >
       <Icon name="info" size={16} color="link" />
-      <Text variant="secondary" numberOfLines={isExpanded ? undefined : 2} isFlexible>
+      <Text variant="secondary" numberOfLines={2} isFlexible>
         {specialInfo}
       </Text>
     </Touchable>
   );
 });
 
-export function StepHeader({entry, onSelect}: StepProps): ReactElement {
+export function StepHeader({entry, currentSection, onSelect}: StepProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const progress = SECTIONS.indexOf(currentSection) / (SECTIONS.length - 1);
+  const scrollOffset = progress * Math.max(0, contentWidth - viewportWidth);
+
+  // Large text makes the tabs wider than the window; this keeps the current one in view.
+  useEffect(() => scrollViewRef.current?.scrollTo({x: scrollOffset, animated: false}), [scrollOffset]);
+
   return (
     <Stack gap="xs">
-      {/* The tabs scroll sideways when large text makes them wider than the window. */}
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={FULL_BLEED}
         contentContainerStyle={{flexGrow: 1}}
+        onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
       >
         <View role="tablist" style={styles.tabs}>
           {SECTIONS.map(section => (
-            <StepTab key={section} entry={entry} section={section} onSelect={onSelect} />
+            <StepTab
+              key={section}
+              entry={entry}
+              section={section}
+              currentSection={currentSection}
+              onSelect={onSelect}
+            />
           ))}
         </View>
       </ScrollView>
@@ -85,7 +110,13 @@ const FULL_BLEED = {marginHorizontal: -SPACING.sm};
 
 const styles = StyleSheet.create(({colors}) => ({
   tabs: {flexDirection: 'row', flexGrow: 1, gap: 3},
-  tab: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingBottom: 2},
+  tab: (fontScale: number) => ({
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: Math.max(0, fontScale - 1) * SPACING.sm,
+    paddingBottom: 2,
+  }),
   indicator: (color: keyof Colors) => ({height: 4, marginBottom: 6, borderRadius: 2, backgroundColor: colors[color]}),
   specialInfo: {
     flexDirection: 'row',

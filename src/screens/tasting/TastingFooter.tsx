@@ -41,7 +41,7 @@ export function TastingFooter({entry, section, onSelect}: TastingFooterProps): R
       <Stack isFlexible={isWide}>
         <LastSentence entry={entry} section={section} />
       </Stack>
-      <FooterActions>
+      <FooterActions isCompact>
         <Button
           label={nextSection ? SECTION_LABELS[nextSection] : 'Finish'}
           trailingIcon="arrowRight"

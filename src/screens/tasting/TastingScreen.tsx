@@ -60,7 +60,7 @@ export const TastingScreen = observer(function TastingScreen({entry}: {entry: En
     <Screen
       width="wide"
       scrollKey={section}
-      header={<StepHeader entry={entry} onSelect={selectSection} />}
+      header={<StepHeader entry={entry} currentSection={section} onSelect={selectSection} />}
       footer={<TastingFooter entry={entry} section={section} onSelect={selectSection} />}
     >
       <TastingSession entry={entry} />
