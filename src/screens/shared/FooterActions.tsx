@@ -33,6 +33,7 @@ interface DeliveryActionsProps extends FooterActionsProps {
 
 /** Save to files and Share. Both ask for the profile first when it has no name. */
 export const DeliveryActions = observer(function DeliveryActions({
+  isCompact,
   isDisabled = false,
   onDeliver,
 }: DeliveryActionsProps) {
