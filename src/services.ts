@@ -83,6 +83,8 @@ export interface TopBar {
 
 /** The navigation interface of one mounted screen. Its identity is stable, and its methods need no `this`. */
 export interface ScreenNavigator {
+  /** Whether this screen is displayed with the bottom tabs. */
+  readonly isTabRoot: boolean;
   /**
    * Visits `routes` in order. A route that is already open is returned to, which closes all screens and modals above
    * it; any other route is pushed or presented. Ignored unless `isActive()`.

@@ -118,3 +118,21 @@ test('setTopBar on a closed screen sends no command', () => {
 
   expect(driver.updateTopBar).not.toHaveBeenCalled();
 });
+
+test('isTabRoot is true only for the root of a tab', () => {
+  const {model} = openRoutes(FLIGHT_DETAIL, ENTRY_SETUP);
+
+  expect(model.stack.map(screen => screen.navigator.isTabRoot)).toEqual([true, false, false]);
+});
+
+test('requestClose after setRoot closes a modal although an earlier close guard never resolved', async () => {
+  const {model, top, listRouteNames} = openRoutes(ENTRY_SETUP);
+  top.navigator.setCloseGuard(() => new Promise(() => undefined));
+  void model.requestClose(top.id);
+  model.setRoot('tabs');
+  model.stack[0].navigator.navigate(ENTRY_SETUP);
+
+  await model.requestClose(model.stack[1].id);
+
+  expect(listRouteNames()).toEqual(['Flights']);
+});

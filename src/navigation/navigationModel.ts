@@ -46,6 +46,8 @@ export class NavigationModel {
 
   setRoot(root: 'welcome' | 'tabs'): void {
     const routes: Route[] = root === 'tabs' ? TABS.map(tab => tab.route) : [{name: 'Welcome'}];
+    // A dialog that was open when Android recreated the activity may never resolve its guard.
+    this.isCloseGuardPending = false;
     this.roots = routes.map(route => this.createScreen(route));
     this.setStack(this.roots.slice(0, 1));
     this.driver.setRoots(this.roots);
@@ -92,6 +94,7 @@ export class NavigationModel {
       topBar: {title: definition.title},
       closeGuard: null,
       navigator: {
+        isTabRoot: definition.presentation === 'tab',
         isActive,
         navigate: (...routes) => {
           if (isActive()) routes.forEach(nextRoute => this.visitRoute(nextRoute));

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {Navigation, type Layout} from 'react-native-navigation';
 import type {NavigationDriver, OpenScreen} from '../../navigation/navigationModel';
 import {TABS} from '../../navigation/tabs';
@@ -40,16 +41,21 @@ function haveSameContent(first: TopBar, second: TopBar): boolean {
 
 export function createDriver(onOpenFailed: (screenId: string) => void): NavigationDriver {
   const queue = new CommandQueue();
+  // The library leaves the keyboard of the previous screen open on Android.
+  const addTransition = (command: () => Promise<unknown>): void => {
+    Keyboard.dismiss();
+    queue.add(command);
+  };
   return {
     setRoots(roots) {
       queue.clear();
-      queue.add(() => Navigation.setRoot({root: createRootLayout(roots)}));
+      addTransition(() => Navigation.setRoot({root: createRootLayout(roots)}));
     },
     selectTab(root) {
       queue.add(async () => Navigation.mergeOptions(TABS_LAYOUT_ID, {bottomTabs: {currentTabId: getStackId(root)}}));
     },
     openScreen(screen, parent) {
-      queue.add(async () => {
+      addTransition(async () => {
         try {
           if (isModal(screen)) await Navigation.showModal(createStackLayout(screen));
           else await Navigation.push(parent.id, createComponentLayout(screen));
@@ -61,9 +67,10 @@ export function createDriver(onOpenFailed: (screenId: string) => void): Navigati
     },
     closeScreens(closedScreens, target) {
       // Dismissing a modal also closes the screens that were pushed inside it.
-      for (const modal of closedScreens.filter(isModal).reverse()) queue.add(() => Navigation.dismissModal(modal.id));
+      for (const modal of closedScreens.filter(isModal).reverse())
+        addTransition(() => Navigation.dismissModal(modal.id));
       // Unlike `pop`, `popTo` cannot remove a second screen when it coincides with a back gesture.
-      if (closedScreens[0] && !isModal(closedScreens[0])) queue.add(() => Navigation.popTo(target.id));
+      if (closedScreens[0] && !isModal(closedScreens[0])) addTransition(() => Navigation.popTo(target.id));
     },
     updateTopBar({id, topBar}, previousTopBar) {
       if (!haveSameContent(topBar, previousTopBar)) {

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {Keyboard, Text} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {SCREEN_DEFINITIONS} from '../../../test/fakes/screenDefinitions';
 import {
@@ -199,4 +199,23 @@ test('setTopBar shows the title and subtitle', async () => {
   act(() => getNavigator().setTopBar({title: 'Table 3', subtitle: 'Mar 14'}));
 
   expect(getVisibleScreen().getAllByText(/^(Table 3|Mar 14)$/)).toHaveLength(2);
+});
+
+test('opening a screen dismisses the keyboard', async () => {
+  await startNavigation();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await navigate(FLIGHT_DETAIL);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('closing a modal dismisses the keyboard', async () => {
+  await startNavigation();
+  await navigate(ENTRY_SETUP);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await navigate({name: 'Flights'});
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
