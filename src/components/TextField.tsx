@@ -1,5 +1,5 @@
-import {useContext, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {useContext, useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {StyleSheet} from 'react-native-unistyles';
 import {MIN_TOUCH_SIZE, RADII, SPACING, TYPOGRAPHY, type Colors} from '../theme/tokens';
 import {useColors} from '../theme/useColors';
@@ -7,6 +7,8 @@ import {IconButton} from './Button';
 import {Field, type FieldProps} from './Field';
 import {Icon} from './Icon';
 import {ViewportContext} from './ViewportContext';
+
+const SELECTION_ALPHA_HEX = '40';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -18,25 +20,26 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField(props: TextFieldProps): ReactElement {
   const {label, isOptional, hint, error, leading, trailing, minLineCount = 1, ...inputProps} = props;
   const colors = useColors();
-  const viewport = useContext(ViewportContext);
+  const {height: viewportHeight, revealView, setFieldFocus} = useContext(ViewportContext);
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  const changeFocus = (hasFocus: boolean): void => {
-    setIsFocused(hasFocus);
-    viewport.setFieldFocus(containerRef.current, hasFocus);
-  };
+  // An input that unmounts while focused sends no blur event, so the cleanup reports the loss of focus.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const field = containerRef.current;
+    setFieldFocus(field, true);
+    return () => setFieldFocus(field, false);
+  }, [isFocused, setFieldFocus]);
 
   // A field taller than the space above the keyboard scrolls its own text, which keeps the caret visible.
   const maxHeight =
-    isFocused && viewport.height !== null ? Math.max(MIN_TOUCH_SIZE, viewport.height - SPACING.xl) : undefined;
+    isFocused && viewportHeight !== null ? Math.max(MIN_TOUCH_SIZE, viewportHeight - SPACING.xl) : undefined;
   const unfocusedBorderColor = error ? 'offStyle' : 'border';
   return (
-    <View
-      ref={containerRef}
-      collapsable={false}
-      onLayout={() => isFocused && viewport.revealView(containerRef.current)}
-    >
+    <View ref={containerRef} collapsable={false} onLayout={() => isFocused && revealView(containerRef.current)}>
       <Field label={label} isOptional={isOptional} hint={hint} error={error}>
         <View style={styles.frame(isFocused && !error ? 'accent' : unfocusedBorderColor, isFocused)}>
           {leading}
@@ -45,10 +48,12 @@ export function TextField(props: TextFieldProps): ReactElement {
             accessibilityHint={error ?? hint ?? undefined}
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.link}
-            selectionColor={colors.accent}
+            selectionHandleColor={colors.link}
+            // iOS also tints the caret with this color, and Android draws it behind the text without adding alpha.
+            selectionColor={Platform.OS === 'android' ? colors.link + SELECTION_ALPHA_HEX : colors.link}
             {...inputProps}
-            onFocus={() => changeFocus(true)}
-            onBlur={() => changeFocus(false)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             style={styles.input(props.multiline ?? false, minLineCount, maxHeight)}
           />
           {trailing}

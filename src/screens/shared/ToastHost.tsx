@@ -1,7 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState, type ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import NativeToast, {type ToastConfig} from 'react-native-toast-message';
+import {useReducedMotion} from 'react-native-reanimated';
+import NativeToast, {type ToastConfig, type ToastPosition} from 'react-native-toast-message';
 import {StyleSheet} from 'react-native-unistyles';
 import {Icon} from '../../components/Icon';
 import {Stack} from '../../components/Stack';
@@ -10,27 +11,40 @@ import {Touchable} from '../../components/Touchable';
 import type {Toast} from '../../stores/ToastStore';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 import {useIsActive} from './navigationHooks';
-import {useStores} from './ScreenContext';
+import {useServices, useStores} from './ScreenContext';
 
 const VISIBLE_DURATIONS_MS = {success: 2500, error: 8000};
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
+/** Set when a toast first appears, so that a later screen shows it only for the remaining time. */
+const expiryTimesByToast = new WeakMap<Toast, number>();
 
 interface ToastHostProps {
-  /** Pushes the content down instead of covering it, so that the toast cannot hide a focused field. */
+  position: ToastPosition;
+  /** Pushes the content down instead of covering it, so that a toast at the top cannot hide a focused field. */
   reservesSpace: boolean;
 }
 
-function VisibleToast({toast, reservesSpace}: ToastHostProps & {toast: Toast}): ReactElement {
+function VisibleToast({toast, position, reservesSpace}: ToastHostProps & {toast: Toast}): ReactElement {
   const {toasts} = useStores();
+  const {getCurrentTime} = useServices();
+  const isMotionReduced = useReducedMotion();
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
+    const currentTime = getCurrentTime().getTime();
+    let expiryTime = expiryTimesByToast.get(toast);
+    if (expiryTime === undefined) {
+      expiryTime = currentTime + VISIBLE_DURATIONS_MS[toast.type];
+      expiryTimesByToast.set(toast, expiryTime);
+      AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join('. '));
+    }
     NativeToast.show({
       type: 'card',
-      visibilityTime: VISIBLE_DURATIONS_MS[toast.type],
+      visibilityTime: Math.max(0, expiryTime - currentTime),
       onHide: () => toasts.setToast(null),
     });
-    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join('. '));
-  }, [toast, toasts]);
+  }, [getCurrentTime, toast, toasts]);
 
   const config: ToastConfig = {
     card: () => (
@@ -57,19 +71,26 @@ function VisibleToast({toast, reservesSpace}: ToastHostProps & {toast: Toast}): 
 
   return (
     <>
-      <View style={{height: reservesSpace ? height + SPACING.sm : 0}} />
+      <View style={{height: reservesSpace && position === 'top' ? height + SPACING.sm : 0}} />
       <View pointerEvents="box-none" style={styles.layer}>
-        <NativeToast config={config} topOffset={SPACING.xs} />
+        <NativeToast
+          config={config}
+          position={position}
+          topOffset={SPACING.xs}
+          bottomOffset={SPACING.md}
+          avoidKeyboard={false}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        />
       </View>
     </>
   );
 }
 
 /** The library sends a toast to the host that mounted last, so only the active screen mounts one. */
-export const ToastHost = observer(function ToastHost({reservesSpace}: ToastHostProps) {
+export const ToastHost = observer(function ToastHost(props: ToastHostProps) {
   const {currentToast} = useStores().toasts;
   const isActive = useIsActive();
-  return isActive && currentToast !== null ? <VisibleToast toast={currentToast} reservesSpace={reservesSpace} /> : null;
+  return isActive && currentToast !== null ? <VisibleToast {...props} toast={currentToast} /> : null;
 });
 
 const styles = StyleSheet.create(({colors}) => ({

@@ -1,6 +1,6 @@
 import {compareStructural} from 'mobx';
 import {useState} from 'react';
-import type {TextInput} from 'react-native';
+import {AccessibilityInfo, type TextInput} from 'react-native';
 import type {z} from 'zod';
 import type {TextFieldProps} from '../../components/TextField';
 import {useDiscardGuard} from './navigationHooks';
@@ -15,7 +15,7 @@ export interface Form<Values, Output> {
   getError(key: keyof Values): string | null;
   /** With `nextKey`, the return key moves to that field. */
   bindTextField(key: TextKey<Values>, nextKey?: TextKey<Values>): Partial<TextFieldProps>;
-  /** Calls `onValid` with the parsed values, or focuses the first invalid text field. Ignores a double tap. */
+  /** Calls `onValid` with the parsed values, or reports the first error. Ignores a double tap. */
   submit(onValid: (output: Output) => void): void;
 }
 
@@ -59,6 +59,8 @@ export function useForm<Values extends object, Output>(
       }
       setWasSubmitted(true);
       [...inputsByKey].find(([key]) => findIssue(key) !== undefined)?.[1]?.focus();
+      // iOS has no live regions, and a field that is not a text input cannot take the focus.
+      AccessibilityInfo.announceForAccessibility(result.error.issues[0]?.message ?? '');
     },
   };
 }
