@@ -17,7 +17,11 @@ interface StepperProps {
   onChange(value: number): void;
 }
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+// VoiceOver also lists each as a custom action, under its name unless it has a label.
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'increment', label: 'Increase'},
+  {name: 'decrement', label: 'Decrease'},
+];
 
 export function Stepper({label, value, max, showsMax = true, isLarge = false, onChange}: StepperProps): ReactElement {
   const changeBy = (step: number): void => {

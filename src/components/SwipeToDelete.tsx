@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import {StyleSheet} from 'react-native-unistyles';
 import {SPACING} from '../theme/tokens';
 import {RowContent} from './ListRow';
@@ -17,26 +18,34 @@ interface SwipeToDeleteProps {
 
 const ACCESSIBILITY_ACTIONS = [{name: 'delete', label: 'Delete'}];
 
+/** Transparent while the row is closed: its color would show through the antialiased corners of the row. */
+function DeleteAction({swipeProgress, onPress}: {swipeProgress: SharedValue<number>; onPress(): void}): ReactElement {
+  const animatedStyle = useAnimatedStyle(() => ({opacity: swipeProgress.get() > 0 ? 1 : 0}));
+  return (
+    <Animated.View aria-hidden style={animatedStyle}>
+      <Touchable tabIndex={-1} onPress={onPress} style={styles.action}>
+        <Icon name="trash" color="surface" />
+        <Text variant="captionStrong" color="surface">
+          Delete
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
 /** The content of a `RowFrame`. A swipe reveals Delete, which screen readers reach as an action of the row. */
 export function SwipeToDelete({accessibilityLabel, onPress, onDelete, children}: SwipeToDeleteProps): ReactElement {
   return (
     <ReanimatedSwipeable
       overshootRight={false}
-      renderRightActions={(_progress, _translation, {close}) => (
-        <Touchable
-          aria-hidden
-          tabIndex={-1}
+      renderRightActions={(progress, _translation, {close}) => (
+        <DeleteAction
+          swipeProgress={progress}
           onPress={() => {
             close();
             onDelete();
           }}
-          style={styles.action}
-        >
-          <Icon name="trash" color="surface" />
-          <Text variant="captionStrong" color="surface">
-            Delete
-          </Text>
-        </Touchable>
+        />
       )}
     >
       <View style={styles.foreground}>
@@ -56,6 +65,7 @@ export function SwipeToDelete({accessibilityLabel, onPress, onDelete, children}:
 const styles = StyleSheet.create(({colors}) => ({
   foreground: {backgroundColor: colors.surface},
   action: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {ScrollView, View, type LayoutRectangle} from 'react-native';
+import {PixelRatio, ScrollView, View, type LayoutRectangle} from 'react-native';
 import {GestureDetector, usePinchGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {StyleSheet} from 'react-native-unistyles';
@@ -10,8 +10,9 @@ import {RADII, SPACING} from '../theme/tokens';
 import {IconButton} from './Button';
 import {PagePreview} from './PagePreview';
 
-/** Android draws an SVG into one bitmap, and refuses one above 100 MB. */
-const MAX_PAGE_WIDTH = 1100;
+/** Android draws an SVG into one bitmap and throws on one above 100 MB. An A4 page of this width takes 62 MB. */
+const MAX_PAGE_PIXEL_WIDTH = 3300;
+const MAX_PAGE_WIDTH = Math.min(1100, MAX_PAGE_PIXEL_WIDTH / PixelRatio.get());
 const ZOOM_STEP = 1.6;
 const CENTERED_CONTENT = {flexGrow: 1, justifyContent: 'center'} as const;
 
