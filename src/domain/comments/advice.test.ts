@@ -29,6 +29,16 @@ test('listAdvice treats esters and their banana as one cause', () => {
   expect(ids).toEqual(['banana.outOfPlace']);
 });
 
+test('listAdvice treats low bitterness and the malty balance that it causes as one cause', () => {
+  const expectations = {'flavor.bitterness': {min: 3, max: 4}, 'flavor.balance': {min: 3, max: 4}};
+
+  expect(listAdviceIds({'flavor.bitterness': 1, 'flavor.balance': 0}, {expectations})).toEqual(['bitterness.tooLow']);
+});
+
+test('listAdvice counts absorbed deductions in the order of causes', () => {
+  expect(listAdviceIds({'aroma.dms': 2, 'aroma.diacetyl': 1, 'mouthfeel.slick': 2})).toEqual(['diacetyl', 'dms']);
+});
+
 test('listAdvice treats custom descriptors of one name in two sections as one cause', () => {
   const descriptors = [
     convertToDescriptor({id: 'custom-1', name: 'Yuzu', section: 'aroma', defaultAppropriate: false}),
@@ -92,6 +102,14 @@ describe('for a beer without a deduction, listAdvice', () => {
 
   test('offers to raise an absent attribute that cost nothing', () => {
     expect(listAdviceIds({'aroma.hops': 0}, {expectations: {'aroma.hops': {min: 1, max: 2}}})).toContain('hops.tooLow');
+  });
+
+  test('does not offer both a drier finish and a fuller body', () => {
+    const expectations = {'flavor.finish': {min: 1, max: 3}, 'mouthfeel.body': {min: 2, max: 3}};
+
+    const ids = listAdviceIds({'flavor.finish': 3, 'mouthfeel.body': 2}, {expectations});
+
+    expect(ids).toEqual(['tune.finish', 'tune.packaging', 'tune.comparison']);
   });
 
   test('offers to watch a tolerated fault', () => {

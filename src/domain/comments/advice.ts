@@ -3,7 +3,7 @@ import {listCauses} from './causes';
 import {listFineTuning} from './fineTuning';
 import {formatOverallNouns} from './nouns';
 import {fillTemplate} from './template';
-import {createWriter} from './writer';
+import {TEMPLATE_SETS} from './templateSets';
 
 export interface Advice {
   /** The same in both table positions. */
@@ -17,18 +17,16 @@ export function listAdvice(evaluation: Evaluation): Advice[] {
     return [];
   }
   const {style, position} = evaluation;
-  const writer = createWriter(evaluation, 'overall');
   const causes = listCauses(evaluation);
   return (causes.length > 0 ? causes : listFineTuning(evaluation)).map(({adviceId, assessments}) => {
     const [templateId = adviceId] = adviceId.split(':');
-    const template = writer.advice[templateId];
+    const template = TEMPLATE_SETS[position].advice[templateId];
     if (template === undefined) {
       throw new Error(`template set ${position} has no advice for id "${adviceId}"`);
     }
     const text = fillTemplate(template, {
       nouns: formatOverallNouns(assessments.map(({descriptor}) => descriptor)),
       style: style.baseStyleName ?? style.name,
-      opener: writer.adviceOpeners && writer.fillVariant(writer.adviceOpeners),
     });
     return {id: adviceId, text};
   });

@@ -1,15 +1,14 @@
 import type {Assessment} from '../assessment';
 import {joinWords} from '../text';
-import {formatClauseSuffix, isUnremarkable, writeClause, type AssessmentsByKey} from './clauseSentences';
+import {buildAttributeClauses, formatRemark, isUnremarkable, listIds} from './attributeClauses';
+import {joinClauses} from './clause';
 import {getLabel} from './nouns';
-import {isAbsent} from './remark';
-import {fillTemplate, type Slots} from './template';
-import type {ClauseKey} from './templateSet';
+import {getRemark, isAbsent} from './remark';
+import {fillTemplate} from './template';
 import {buildSentence, type Sentence, type Writer} from './writer';
 
-function listIds(assessments: readonly Assessment[]): string[] {
-  return assessments.map(({descriptor}) => descriptor.id);
-}
+/** The answers of one section to built-in descriptors, by descriptor key. */
+type AssessmentsByKey = Partial<Record<string, Assessment>>;
 
 function formatAdjective(writer: Writer, assessment: Assessment): string {
   const label = getLabel(assessment);
@@ -35,39 +34,53 @@ function writeBeerAndHead(writer: Writer, beerParts: Assessment[], headParts: As
   return [buildSentence(writer.fillVariant(variants, slots), listIds([...beerParts, ...headParts]))];
 }
 
-function writeFoam(writer: Writer, answers: AssessmentsByKey, foamParts: Assessment[], slots: Slots): Sentence[] {
-  const {foam, foamAndRetention} = writer.sections.appearance;
-  const {retention} = answers;
-  if (foamParts.length === 0) {
-    return writeClause(writer, answers, 'retention', slots);
-  }
-  const foamSlots = {...slots, adjectives: foamParts.map(getLabel).join(' and ')};
+function writeFoam(writer: Writer, foamParts: Assessment[], {head_size, retention}: AssessmentsByKey): Sentence[] {
+  const templates = writer.sections.appearance;
+  const adjectives = foamParts.map(getLabel);
+  const formatFoam = (noun: string): string =>
+    head_size !== undefined && isAbsent(head_size) ? `any ${noun} that forms` : `the ${noun}`;
+  const slots = {
+    foam: formatFoam('foam'),
+    describedFoam: formatFoam(`${adjectives.join(', ')} foam`),
+    adjectives: joinWords(adjectives),
+    retention: retention && templates.retentionByValue[retention.value],
+  };
   if (retention === undefined) {
-    return [buildSentence(writer.fillVariant(foam, foamSlots), listIds(foamParts))];
+    return foamParts.length > 0 ? [buildSentence(writer.fillVariant(templates.foam, slots), listIds(foamParts))] : [];
   }
-  const text = writer.fillVariant(foamAndRetention, foamSlots) + formatClauseSuffix(writer, retention, 'retention');
-  return [buildSentence(text, listIds([...foamParts, retention]))];
+  const text = writer.fillVariant(foamParts.length > 0 ? templates.foamAndRetention : templates.retention, slots);
+  return [buildSentence(text + formatRemark(writer, retention), listIds([...foamParts, retention]))];
+}
+
+/** Returns no sentence for an answer that the description of the beer, the head or the foam states. */
+function writeRemarkable(writer: Writer, assessment: Assessment | undefined): Sentence[] {
+  if (assessment === undefined || (getRemark(assessment) === null && !isAbsent(assessment))) {
+    return [];
+  }
+  if (!isAbsent(assessment)) {
+    return joinClauses(buildAttributeClauses(writer, [assessment]));
+  }
+  const {absentHead, missingHead} = writer.sections.appearance;
+  const text = writer.fillVariant(getRemark(assessment) === 'missing' ? missingHead : absentHead);
+  return [buildSentence(text, listIds([assessment]))];
 }
 
 /** Describes the beer, then its head. An attribute with a remark leaves the description for a sentence of its own. */
-export function writeAppearance(writer: Writer, answers: AssessmentsByKey): Sentence[] {
-  const {color, clarity, hue, head_size: headSize, head_color: headColor, head_texture: texture, retention} = answers;
-  const hasPlainHead = isUnremarkable(headSize);
-  const slots = {
-    foam: headSize !== undefined && isAbsent(headSize) ? 'any foam that forms' : 'the foam',
-    retention: retention && writer.sections.appearance.retention[retention.value],
-  };
-  const writeRemark = (key: ClauseKey): Sentence[] =>
-    isUnremarkable(answers[key]) ? [] : writeClause(writer, answers, key, slots);
-
-  const headParts = hasPlainHead ? [headSize, headColor] : [];
-  const foamParts = hasPlainHead ? [texture] : [headColor, texture];
+export function writeAppearance(writer: Writer, assessments: readonly Assessment[]): Sentence[] {
+  const answers: AssessmentsByKey = Object.fromEntries(assessments.map(answer => [answer.descriptor.key, answer]));
+  const {color, clarity, hue, head_size: headSize, head_color: headColor, head_texture: texture} = answers;
+  const beerParts = [color, clarity, hue].filter(isUnremarkable);
+  const headParts = isUnremarkable(headSize) ? [headSize, headColor].filter(isUnremarkable) : [];
+  const foamParts = [headColor, texture].filter(isUnremarkable).filter(part => !headParts.includes(part));
+  // The color opens the comment, in the description or with its remark.
+  const [clarityBefore, clarityAfter] = isUnremarkable(color) ? [undefined, clarity] : [clarity, undefined];
   return [
-    ...writeRemark('color'),
-    ...writeRemark('clarity'),
-    ...writeBeerAndHead(writer, [color, clarity, hue].filter(isUnremarkable), headParts.filter(isUnremarkable)),
-    ...writeRemark('head_size'),
-    ...writeRemark('head_color'),
-    ...writeFoam(writer, answers, foamParts.filter(isUnremarkable), slots),
+    ...writeRemarkable(writer, color),
+    ...writeRemarkable(writer, clarityBefore),
+    ...writeBeerAndHead(writer, beerParts, headParts),
+    ...writeRemarkable(writer, clarityAfter),
+    ...writeRemarkable(writer, headSize),
+    ...writeRemarkable(writer, headColor),
+    ...writeFoam(writer, foamParts, answers),
   ];
 }

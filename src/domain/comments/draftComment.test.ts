@@ -18,7 +18,7 @@ test('draftComment folds subdescriptors of equal intensity into their attribute'
 test('draftComment states the intensity of a subdescriptor that differs from its attribute', () => {
   const evaluation = buildEvaluation({answers: {'aroma.malt': 3, 'aroma.caramel': 1}});
 
-  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows moderately high malt, including low caramel notes.');
+  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows moderately high malt, carrying low caramel notes.');
 });
 
 test('draftComment states a subdescriptor whose attribute is unanswered', () => {
@@ -30,13 +30,13 @@ test('draftComment states a subdescriptor whose attribute is unanswered', () => 
 test('draftComment says "other" for an absent attribute with a perceived subdescriptor', () => {
   const evaluation = buildEvaluation({answers: {'aroma.malt': 0, 'aroma.grainy': 1}});
 
-  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows low grainy malt character. No other malt.');
+  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows low grainy malt character, with no other malt.');
 });
 
 test('draftComment states an absent subdescriptor apart from its perceived attribute', () => {
   const evaluation = buildEvaluation({answers: {'aroma.hops': 2, 'aroma.pine': 0}});
 
-  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows moderate hop aroma. No pine hop character.');
+  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows moderate hop aroma, with no pine hop character.');
 });
 
 test('draftComment separates an inappropriate subdescriptor from its attribute', () => {
@@ -51,7 +51,7 @@ test('draftComment puts the strongest answer first and a fault last', () => {
   const evaluation = buildEvaluation({answers: {'aroma.malt': 1, 'aroma.hops': 3, 'aroma.diacetyl': 2}});
 
   expect(draftComment(evaluation, 'aroma')).toBe(
-    'Moderately high hop aroma is most prominent. Behind that is low malt. Moderate diacetyl (butter, butterscotch) does not belong in this style.',
+    'Moderately high hop aroma is most prominent, over low malt. Moderate diacetyl (butter, butterscotch) does not belong in this style.',
   );
 });
 
@@ -59,7 +59,7 @@ test('draftComment lets nothing lead when a fault is stronger', () => {
   const evaluation = buildEvaluation({answers: {'aroma.malt': 1, 'aroma.hops': 2, 'aroma.diacetyl': 4}});
 
   expect(draftComment(evaluation, 'aroma')).toBe(
-    'The nose shows moderate hop aroma. Behind that is low malt. High diacetyl (butter, butterscotch) does not belong in this style.',
+    'The nose shows moderate hop aroma, over low malt. High diacetyl (butter, butterscotch) does not belong in this style.',
   );
 });
 
@@ -84,7 +84,7 @@ test('draftComment names an absent attribute as low when it costs nothing', () =
     answers: {'aroma.hops': 0},
   });
 
-  expect(draftComment(evaluation, 'aroma')).toBe('No hop aroma, which leaves the beer short of the style.');
+  expect(draftComment(evaluation, 'aroma')).toBe('The style calls for hop aroma, but none can be found.');
 });
 
 test('draftComment calls an answer below its range too low when the judge marked it inappropriate', () => {
@@ -93,7 +93,7 @@ test('draftComment calls an answer below its range too low when the judge marked
     answers: {'aroma.hops': {value: 1, appropriate: false}},
   });
 
-  expect(draftComment(evaluation, 'aroma')).toBe('The nose shows low hop aroma, below what the style asks for.');
+  expect(draftComment(evaluation, 'aroma')).toBe('The hop aroma is low, softer than the style calls for.');
 });
 
 test('draftComment states the "None of these" flag in one sentence', () => {
@@ -123,7 +123,7 @@ test('draftComment describes the beer and its head in two sentences', () => {
   });
 
   expect(draftComment(evaluation, 'appearance')).toBe(
-    'Gold and clear, with a medium off-white head. The foam is creamy, and it lasts well.',
+    'Pours gold and clear, with a medium off-white head. The creamy foam lasts well.',
   );
 });
 
@@ -136,16 +136,16 @@ test('draftComment states the head color of an absent head without contradiction
 test('draftComment says "opaque" once for opaque black and opaque', () => {
   const evaluation = buildEvaluation({answers: {'appearance.color': 11, 'appearance.clarity': 3}});
 
-  expect(draftComment(evaluation, 'appearance')).toBe('Opaque black in the glass.');
+  expect(draftComment(evaluation, 'appearance')).toBe('The beer pours opaque black.');
 });
 
-test('draftComment names a color above its range as too dark', () => {
+test('draftComment asks for a paler shade for a color above its range', () => {
   const evaluation = buildEvaluation({
     style: buildStyle({expectations: {'appearance.color': {min: 0, max: 1}}}),
     answers: {'appearance.color': 10},
   });
 
-  expect(draftComment(evaluation, 'appearance')).toBe('The color is black, too dark for the style.');
+  expect(draftComment(evaluation, 'appearance')).toBe('The color is black; a paler shade would be truer to style.');
 });
 
 test('draftComment words the balance of a sour style as sour', () => {
@@ -157,13 +157,13 @@ test('draftComment words the balance of a sour style as sour', () => {
 test('draftComment puts bitterness first when it is strongest', () => {
   const evaluation = buildEvaluation({answers: {'flavor.malt': 1, 'flavor.bitterness': 4}});
 
-  expect(draftComment(evaluation, 'flavor')).toBe('Bitterness is high. The palate shows low malt.');
+  expect(draftComment(evaluation, 'flavor')).toBe('High bitterness sets the tone, underpinned by low malt.');
 });
 
 test('draftComment names an ordinal that the judge marked inappropriate', () => {
   const evaluation = buildEvaluation({answers: {'mouthfeel.body': {value: 2, appropriate: false}}});
 
-  expect(draftComment(evaluation, 'mouthfeel')).toBe('Medium body, which is out of place here.');
+  expect(draftComment(evaluation, 'mouthfeel')).toBe('The body is medium, which is out of place here.');
 });
 
 test('draftComment states absent attributes in one sentence', () => {
@@ -171,20 +171,21 @@ test('draftComment states absent attributes in one sentence', () => {
     answers: {'mouthfeel.warmth': 0, 'mouthfeel.creaminess': 0, 'mouthfeel.astringency': 0},
   });
 
-  expect(draftComment(evaluation, 'mouthfeel')).toBe('No sign of alcohol warmth, creaminess or astringency.');
+  expect(draftComment(evaluation, 'mouthfeel')).toBe('It shows no alcohol warmth, creaminess or astringency.');
 });
 
 test.each([
-  ['Yuzu', 'Yuzu'],
-  ['sour cherries', 'sour cherries'],
-  ['Wet dog!', 'Wet dog'],
+  ['Yuzu', '“Yuzu”'],
+  ['Tingly', '“Tingly”'],
+  ['sour cherries', '“sour cherries”'],
+  ['Wet dog!', '“Wet dog”'],
   ['Dr. Pepper', '“Dr. Pepper”'],
   ['???', '“???”'],
 ])('draftComment prints the custom descriptor %s as %s', (name, expected) => {
   const descriptor = convertToDescriptor({id: 'custom-1', name, section: 'flavor', defaultAppropriate: true});
   const evaluation = buildEvaluation({descriptors: new Map([['custom-1', descriptor]]), answers: {'custom-1': 2}});
 
-  expect(draftComment(evaluation, 'flavor')).toContain(` a moderate level of ${expected}.`);
+  expect(draftComment(evaluation, 'flavor')).toBe(`The palate shows moderate ${expected} character.`);
 });
 
 test.each(['A', 'B'])('draftComment varies its phrasing over twelve entries in position %s', position => {
@@ -204,7 +205,9 @@ describe('draftSentence', () => {
   });
 
   test('returns the sentence of the attribute for a folded subdescriptor', () => {
-    expect(draftSentence(evaluation, 'aroma', 'aroma.pine')).toMatch(/^Moderately high pine hop aroma [a-z ]+\.$/);
+    expect(draftSentence(evaluation, 'aroma', 'aroma.pine')).toBe(
+      'Moderately high pine hop aroma is most prominent, over low malt.',
+    );
   });
 
   test.each(['aroma.faults', 'aroma.esters', null])('returns the final fault-free sentence for id %s', id => {

@@ -50,14 +50,21 @@ function applyRules(rules: Record<string, Predicate>, assessments: readonly Asse
     .filter(suggestion => suggestion.assessments.length > 0);
 }
 
-/** Returns what could still improve a beer without a deduction. */
-export function listFineTuning({assessments, style}: Evaluation): Suggestion[] {
+export function listAdjustments(assessments: readonly Assessment[]): Suggestion[] {
   // What the judge approved explicitly needs no adjustment.
   const adjustable = assessments.filter(({appropriate}) => appropriate === null);
+  const adjustments = applyRules(ADJUSTMENT_RULES, adjustable);
+  // A drier finish and a fuller body take opposite changes.
+  const isDrying = adjustments.some(({adviceId}) => adviceId === 'tune.finish');
+  return adjustments.filter(({adviceId}) => !(isDrying && adviceId === 'tune.body')).slice(0, MAX_ADJUSTMENT_COUNT);
+}
+
+/** Returns what could still improve a beer without a deduction. */
+export function listFineTuning({assessments, style}: Evaluation): Suggestion[] {
   const [storage = {adviceId: 'tune.packaging', assessments: []}] = applyRules(STORAGE_RULES, assessments);
   return [
     ...groupByAdvice(assessments.filter(isOffStyle), style),
-    ...applyRules(ADJUSTMENT_RULES, adjustable).slice(0, MAX_ADJUSTMENT_COUNT),
+    ...listAdjustments(assessments),
     storage,
     ...(style.isOpenEnded ? [] : [{adviceId: 'tune.comparison', assessments: []}]),
   ];

@@ -9,13 +9,9 @@ export function getLabel({scale, value}: Assessment): string {
   return getScaleLabel(scale, value);
 }
 
-/** Returns `descriptor.term`. A custom term loses its final punctuation and is quoted if it contains any other. */
+/** Returns `descriptor.term`. A custom term can be any part of speech, so it is quoted in front of a mass noun. */
 export function formatTerm({kind, term}: Descriptor): string {
-  if (kind !== 'custom') {
-    return term;
-  }
-  const text = term.replace(/[\s.,;:!?…]+$/, '').trim() || term;
-  return /[.,;:!?…]/.test(text) ? `“${text}”` : text;
+  return kind === 'custom' ? `“${term.replace(/[\s.,;:!?…]+$/, '').trim() || term}” character` : term;
 }
 
 /** Returns the noun of an attribute with the terms of `modifiers` in front: "citrus and pine hop aroma". */
@@ -48,7 +44,8 @@ function formatOverallNoun(family: Group<Descriptor>): string {
   const headNoun = {malt: 'malt', hops: 'hop', esters: 'ester'}[group];
   const terms = new Set(family.filter(({kind}) => kind === 'subdescriptor').map(formatTerm));
   if (terms.size > 0) {
-    return `${joinWords([...terms])} ${headNoun} character`;
+    const modifier = joinWords([...terms]);
+    return group === 'esters' ? `${modifier} character` : `${modifier} ${headNoun} character`;
   }
   const isOneSection = group !== 'esters' && family.every(descriptor => descriptor.section === section);
   return `${headNoun} ${isOneSection ? section : 'character'}`;

@@ -1,23 +1,25 @@
+import type {Assessment} from '../assessment';
 import type {Evaluation} from '../evaluation';
 import {RATING_VALUES} from '../ratings';
 import {listAdvice} from './advice';
 import {listCauses, type Cause} from './causes';
+import {listAdjustments} from './fineTuning';
 import {formatOverallNouns} from './nouns';
 import {getRemark, isAbsent} from './remark';
 import {listStrengths} from './strengths';
-import {fillTemplate, joinPhrases} from './template';
+import {fillTemplate, joinPhrases, type Variants} from './template';
 import {CAUSE_NAMES, GENERIC_CAUSE_NAMES} from './templates/causeNames';
 import type {Rating} from './templateSet';
 import {buildSentence, createWriter, type Sentence, type Writer} from './writer';
 
-const MIN_FAVORABLE_RATING = 4;
-const MAX_UNFAVORABLE_ACCURACY = 2;
+const MIN_FAVORABLE_ACCURACY = 3;
+const MIN_FAVORABLE_TECHNICAL = 4;
 
 function parseRating(value: number | null): Rating | undefined {
   return RATING_VALUES.find(rating => rating === value);
 }
 
-function isTechnicalFault({assessments: [{descriptor, verdict}]}: Cause): boolean {
+function isTechnicalFault({descriptor, verdict}: Assessment): boolean {
   return descriptor.kind === 'fault' || (descriptor.group === 'sourness' && verdict === 'inappropriate');
 }
 
@@ -25,7 +27,7 @@ function writeVerdict(writer: Writer, {style, overallRatings}: Evaluation, cause
   const templates = writer.overall;
   const accuracy = parseRating(overallRatings.accuracy);
   const technical = parseRating(overallRatings.technical);
-  const hasFault = causes.some(isTechnicalFault);
+  const hasFault = causes.some(({assessments}) => assessments.some(isTechnicalFault));
   const technicalText = technical && templates.technical[hasFault ? 'withFaults' : 'withoutFaults'][technical];
   if (accuracy === undefined) {
     return technicalText === undefined
@@ -44,60 +46,60 @@ function writeVerdict(writer: Writer, {style, overallRatings}: Evaluation, cause
     return [buildSentence(accuracyText, ['accuracy'])];
   }
   const isContrasting =
-    technical >= MIN_FAVORABLE_RATING ? accuracy <= MAX_UNFAVORABLE_ACCURACY : accuracy >= MIN_FAVORABLE_RATING;
+    technical >= MIN_FAVORABLE_TECHNICAL ? accuracy < MIN_FAVORABLE_ACCURACY : accuracy >= MIN_FAVORABLE_ACCURACY;
   const template = templates.accuracyAndTechnical[isContrasting ? 'contrasting' : 'agreeing'];
   const text = fillTemplate(template, {accuracy: accuracyText, technical: technicalText});
   return [buildSentence(text, ['accuracy', 'technical'])];
 }
 
-function getGenericCauseName({assessments}: Cause): string {
-  const remark = getRemark(assessments[0]);
-  if (assessments[0].descriptor.kind === 'custom') {
-    return GENERIC_CAUSE_NAMES.custom;
-  }
-  if (remark === 'tooLow' || remark === 'missing') {
+function getGenericCauseNames({assessments}: Cause): Variants {
+  const remarks = assessments.map(getRemark);
+  if (remarks[0] === 'tooLow' || remarks[0] === 'missing') {
     return GENERIC_CAUSE_NAMES[assessments.every(isAbsent) ? 'missing' : 'tooLow'];
   }
-  if (remark === 'tooHigh') {
-    return GENERIC_CAUSE_NAMES.tooHigh;
-  }
-  return GENERIC_CAUSE_NAMES[assessments[0].descriptor.kind === 'fault' ? 'fault' : 'inappropriate'];
+  return GENERIC_CAUSE_NAMES[remarks[0] === 'tooHigh' ? 'tooHigh' : 'inappropriate'];
 }
 
-function formatCause(cause: Cause): string {
+function formatCause(writer: Writer, cause: Cause): string {
   const descriptors = cause.assessments.map(({descriptor}) => descriptor);
   // A name in CAUSE_NAMES claims the attribute, which may be unanswered when a subdescriptor shares its advice.
   const name = descriptors.some(({kind}) => kind === 'attribute') ? CAUSE_NAMES[cause.adviceId] : undefined;
-  return name ?? fillTemplate(getGenericCauseName(cause), {nouns: formatOverallNouns(descriptors)});
+  return name ?? writer.fillVariant(getGenericCauseNames(cause), {nouns: formatOverallNouns(descriptors)});
 }
 
-function writeCauses(writer: Writer, causes: readonly Cause[]): Sentence[] {
-  const [cause, secondCause] = causes.slice(0, 2).map(formatCause);
-  if (cause === undefined) {
-    return [];
-  }
+function formatCauses(writer: Writer, causes: readonly Cause[]): string | undefined {
+  const [cause, secondCause] = causes.slice(0, 2).map(item => formatCause(writer, item));
   const variants = secondCause === undefined ? writer.overall.onlyCause : writer.overall.mainCauses;
-  return [buildSentence(writer.fillVariant(variants, {cause, secondCause}))];
+  return cause && writer.fillVariant(variants, {cause, secondCause});
+}
+
+function formatStrengths(writer: Writer, assessments: readonly Assessment[], adviceIds: string[]): string | undefined {
+  // Praise for an attribute would contradict printed advice to change it.
+  const adjusted = listAdjustments(assessments)
+    .filter(({adviceId}) => adviceIds.includes(adviceId))
+    .flatMap(suggestion => suggestion.assessments);
+  const strengths = listStrengths(assessments, adjusted);
+  return strengths.length > 0
+    ? writer.fillVariant(writer.overall.strengths, {nouns: joinPhrases(strengths)}, strengths.length > 1)
+    : undefined;
 }
 
 export function writeOverall(evaluation: Evaluation): Sentence[] {
   const writer = createWriter(evaluation, 'overall');
   const causes = listCauses(evaluation);
-  const strengths = listStrengths(evaluation.assessments);
   const intangibles = parseRating(evaluation.overallRatings.intangibles);
+  const acceptedAdvice = listAdvice(evaluation).filter(({id}) => evaluation.acceptedAdviceIds.includes(id));
+  const adviceIds = acceptedAdvice.map(({id}) => id);
 
   const sentences = writeVerdict(writer, evaluation, causes);
   if (intangibles !== undefined) {
     sentences.push(buildSentence(writer.fillVariant(writer.overall.intangibles[intangibles]), ['intangibles']));
   }
-  if (strengths.length > 0) {
-    const text = writer.fillVariant(writer.overall.strengths, {nouns: joinPhrases(strengths)}, strengths.length > 1);
-    sentences.push(buildSentence(text));
+  const summary = [formatStrengths(writer, evaluation.assessments, adviceIds), formatCauses(writer, causes)]
+    .filter(Boolean)
+    .join('; ');
+  if (summary !== '') {
+    sentences.push(buildSentence(summary));
   }
-  const acceptedAdvice = listAdvice(evaluation).filter(({id}) => evaluation.acceptedAdviceIds.includes(id));
-  return [
-    ...sentences,
-    ...writeCauses(writer, causes),
-    ...acceptedAdvice.map(({id, text}) => ({text, descriptorIds: [id]})),
-  ];
+  return [...sentences, ...acceptedAdvice.map(({id, text}) => ({text, descriptorIds: [id]}))];
 }

@@ -14,12 +14,13 @@ const MIN_DEFINING_VALUE = 2;
 /** The attributes that are worth praise without defining the style, in order of priority. */
 const SUPPORTING_KEYS = ['balance', 'finish', 'body', 'malt', 'carbonation', 'color', 'clarity', 'retention'];
 
-/** For a descriptor key, the keys that must not be praised while it is off style. */
+/** For a descriptor key, the keys and groups that must not be praised while it is off style. */
 const CONFLICTING_KEYS: Partial<Record<string, readonly string[]>> = {
   harsh_bitterness: ['bitterness', 'finish', 'balance'],
   cloying: ['finish', 'balance'],
   worty: ['finish', 'malt'],
   bitterness: ['balance'],
+  balance: ['bitterness', 'finish', 'malt', 'sourness'],
   sourness: ['balance', 'finish'],
   oxidized: ['malt', 'hops'],
   acetic: ['sourness'],
@@ -52,23 +53,27 @@ function computePriority(assessment: Assessment): number {
   return index === -1 ? 0 : SUPPORTING_KEYS.length - index;
 }
 
-/** Returns nouns for the in-style answers that matter most to the style. */
-export function listStrengths(assessments: readonly Assessment[]): string[] {
+/** Returns nouns for the in-style answers that matter most to the style. `adjusted`: answers that advice changes. */
+export function listStrengths(assessments: readonly Assessment[], adjusted: readonly Assessment[]): string[] {
   const offStyleDescriptors = assessments.filter(isOffStyle).map(({descriptor}) => descriptor);
   // Malt and hops are named with their section, so one can be praised while the other is off style.
-  const excludedIdsAndKeys = new Set(
-    offStyleDescriptors.flatMap(descriptor => [
-      getAttributeId(descriptor),
+  const exclusions = new Set([
+    ...offStyleDescriptors.flatMap(descriptor => [
+      getAttributeId(descriptor) ?? descriptor.id,
       ...(descriptor.key === 'malt' || descriptor.key === 'hops' ? [] : [descriptor.key]),
       ...(descriptor.group === 'esters' ? ['esters'] : []),
       ...(CONFLICTING_KEYS[descriptor.key] ?? []),
     ]),
-  );
+    ...adjusted.flatMap(({descriptor: {key}}) => [key, ...(CONFLICTING_KEYS[key] ?? [])]),
+  ]);
   const candidates = assessments
     .filter(assessment => computePriority(assessment) > 0)
     .sort((first, second) => computePriority(second) - computePriority(first))
     .map(({descriptor}) => descriptor)
-    .filter(({id, key}) => !excludedIdsAndKeys.has(id) && !excludedIdsAndKeys.has(key));
+    .filter(descriptor => {
+      const {id, key, group} = descriptor;
+      return ![getAttributeId(descriptor) ?? id, key, group ?? key].some(name => exclusions.has(name));
+    });
   const families = groupItems(candidates, descriptor =>
     getAttributeId(descriptor) ? descriptor.group : descriptor.key,
   );

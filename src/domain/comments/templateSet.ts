@@ -2,68 +2,51 @@ import type {DescriptorSection} from '../sections';
 import type {Remark} from './remark';
 import type {Variants} from './template';
 
-// docs/comments.md lists the placeholders. A sentence template has no initial capital and no final period.
+// docs/comments.md lists the common placeholders. A sentence template has no initial capital and no final period.
 
-/** The attributes that get a clause of their own instead of a position in the order of intensity. */
-export const CLAUSE_KEYS = [
-  'color',
-  'clarity',
-  'head_size',
-  'head_color',
-  'retention',
-  'bitterness',
-  'balance',
-  'finish',
-  'body',
-  'carbonation',
-] as const;
+/** How a finding compares with the previous one. `background`: weaker, and low. */
+export type Relation = 'alongside' | 'weaker' | 'background';
 
-export type ClauseKey = (typeof CLAUSE_KEYS)[number];
-
-export interface ClauseTemplates {
-  clause: Variants;
-  /** Replaces `clause` for a scale label. */
-  clauseByLabel?: Partial<Record<string, Variants>>;
-  tooLow: Variants;
-  tooHigh: Variants;
-}
-
+/** A continuation and a remark start with their punctuation, because they are appended to a clause. */
 export interface SectionTemplates {
-  /** For a statement that compares nothing. */
-  neutral: Record<DescriptorSection, Variants>;
-  /** Stronger than everything else in the section. */
+  /** The first finding, when it is not stronger than all others. */
+  opening: Record<DescriptorSection, Variants>;
   strongest: Variants;
-  /** As strong as the previous statement. */
-  equal: Variants;
-  /** Weaker than the previous statement. */
-  weaker: Variants;
-  /** Must not make a verb agree with `{nouns}`, nor start with them. */
-  custom: Variants;
-  /** Appended to the statements above. */
-  suffixes: Record<Exclude<Remark, 'missing'>, Variants>;
-  /** Subdescriptors of one intensity that do not fit in front of their attribute. */
-  detail: string;
-  detailSuffix: Variants;
+  following: Record<Relation, Variants>;
+  /** Must read well before `details.continued`. */
+  continuations: Record<Relation, Variants>;
+  /** Subdescriptors that do not fit in front of their attribute, by what precedes them. */
+  details: Record<'main' | 'continued' | 'afterRemark', Variants>;
+  /** States values and nothing else, so that any remark can follow. */
+  statement: Variants;
+  statementContinuation: Variants;
+  /** Replaces `statement` for attributes without a remark, by their space-separated keys, which name the slots. */
+  statementsByKeys: Partial<Record<string, Variants>>;
+  remarks: Record<Exclude<Remark, 'missing'>, Variants>;
+  /** Replaces `remarks.tooLow` and `remarks.tooHigh` for an attribute with `targets` in attributeWording.ts. */
+  targetRemark: Variants;
   absent: Variants;
+  absentContinuation: Variants;
   missing: Variants;
   /** `inappropriate` also serves descriptors that are not faults. */
   faults: Record<Exclude<Remark, 'missing'> | 'tolerated', Variants>;
+  /** For a fault with the same remark as the previous one. */
+  faultContinuation: Variants;
   faultFree: Record<DescriptorSection, Variants>;
   /** Replaces `faultFree` after a statement of something perceived that is a fault or out of place. */
   otherwiseFaultFree: Record<DescriptorSection, Variants>;
-  clauses: Record<ClauseKey, ClauseTemplates>;
-  clauseSuffixes: Record<'missing' | 'inappropriate' | 'approved', Variants>;
-  balanceAndFinish: Variants;
-  bodyAndCarbonation: Variants;
   appearance: {
     hue: string;
     beer: Variants;
     head: Variants;
     beerAndHead: Variants;
+    absentHead: Variants;
+    missingHead: Variants;
     foam: Variants;
+    retention: Variants;
     foamAndRetention: Variants;
-    /** Fills `{retention}`, by scale value. */
-    retention: readonly string[];
+    /** Fills `{retention}`. */
+    retentionByValue: readonly string[];
   };
 }
 
@@ -88,6 +71,4 @@ export interface TemplateSet {
   overall: OverallTemplates;
   /** Complete sentences, by advice id. */
   advice: Partial<Record<string, string>>;
-  /** Fills `{opener}` in `advice`, so that consecutive sentences start differently. */
-  adviceOpeners?: Variants;
 }

@@ -1,33 +1,31 @@
-/** How both template sets name a cause in Overall, by advice id. Each is a singular noun phrase. */
+import type {Variants} from '../template';
+
+/** How both template sets name a cause in Overall, by advice id. Each is a noun phrase with its article. */
 export const CAUSE_NAMES: Partial<Record<string, string>> = {
   'color.tooLow': 'the overly pale color',
   'color.tooHigh': 'the overly dark color',
-  'clarity.tooLow': 'a lack of haze',
+  'clarity.tooLow': 'the missing haze',
   'clarity.tooHigh': 'the haze',
-  'head_size.tooLow': 'a lack of head',
+  'head_size.tooLow': 'the lack of head',
   'head_size.tooHigh': 'the oversized head',
-  'retention.tooLow': 'the lack of head retention',
-  'retention.tooHigh': 'the overly persistent head',
-  'head_color.tooLow': 'the overly pale head',
-  'head_color.tooHigh': 'the overly dark head',
-  'balance.tooLow': 'a balance too far toward malt',
-  'balance.tooHigh': 'a balance too far toward bitterness',
-  'sour_balance.tooLow': 'too little acidity in the balance',
-  'sour_balance.tooHigh': 'a balance too far toward sourness',
-  'finish.tooLow': 'the overly dry finish',
-  'finish.tooHigh': 'the overly sweet finish',
-  'warmth.tooLow': 'a lack of alcohol warmth',
-  'warmth.tooHigh': 'the overly noticeable alcohol',
-  'body.tooLow': 'a lack of body',
-  'body.tooHigh': 'the overly full body',
+  'retention.tooLow': 'the limited head retention',
+  'retention.tooHigh': 'the persistent head',
+  'head_color.tooLow': 'the paleness of the head',
+  'head_color.tooHigh': 'the tint of the head',
+  'balance.tooLow': 'the malt-heavy balance',
+  'balance.tooHigh': 'the overly bitter balance',
+  'sour_balance.tooLow': 'the lack of acidity in the balance',
+  'sour_balance.tooHigh': 'the overly sour balance',
+  'finish.tooLow': 'the dryness of the finish',
+  'finish.tooHigh': 'the sweetness of the finish',
+  'body.tooLow': 'the lack of body',
+  'body.tooHigh': 'the heaviness of the body',
 };
 
 /** The names of all other causes. */
 export const GENERIC_CAUSE_NAMES = {
-  tooLow: 'a shortage of {nouns}',
-  missing: 'the absence of {nouns}',
-  tooHigh: 'an excess of {nouns}',
-  inappropriate: 'the {nouns}',
-  fault: '{nouns}',
-  custom: 'the presence of {nouns}',
-};
+  tooLow: ['the subdued {nouns}', 'a shortage of {nouns}'],
+  missing: ['the absence of {nouns}', 'the missing {nouns}'],
+  tooHigh: ['the excess {nouns}', 'the overly strong {nouns}'],
+  inappropriate: ['the {nouns}'],
+} satisfies Record<string, Variants>;

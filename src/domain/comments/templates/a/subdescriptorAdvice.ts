@@ -95,6 +95,5 @@ export const SUBDESCRIPTOR_ADVICE = {
   'lacing.tooHigh': 'For less lacing, reduce any wheat, flaked grain or dextrin malt.',
   'legs.tooLow': 'For the legs of a stronger beer, raise the starting gravity.',
   'legs.tooHigh': 'Legs suggest a stronger beer than the style intends, so check the starting and final gravity.',
-  custom:
-    'To lose the impression of {nouns}, taste the ingredients and the beer at each stage to find the source, then change one thing at a time.',
+  custom: 'To trace the {nouns}, taste the ingredients and the beer at each stage, then change one thing at a time.',
 };

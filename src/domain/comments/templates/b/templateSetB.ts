@@ -9,5 +9,4 @@ export const TEMPLATE_SET_B: TemplateSet = {
   sections: SECTION_TEMPLATES,
   overall: OVERALL_TEMPLATES,
   advice: {...ATTRIBUTE_ADVICE, ...SUBDESCRIPTOR_ADVICE, ...FAULT_ADVICE, ...FINE_TUNING_ADVICE},
-  adviceOpeners: ['I would', 'My advice is to', 'I suggest you', 'I encourage you to'],
 };
