@@ -5,6 +5,7 @@ import {getVisibleScreen, pressBack, pressButton, relaunchApp, renderApp} from '
 import {
   chooseStyle,
   deleteRow,
+  finishTasting,
   getField,
   launchEntry,
   launchFlight,
@@ -24,11 +25,6 @@ import {
 import {JUDGED, REVIEWED, seedFlight, seedProfile, seedServices} from '../seed';
 
 const BUTTERY_ANSWERS = {...JUDGED.answers, 'aroma.diacetyl': 2, 'flavor.diacetyl': 2};
-
-async function finishTasting() {
-  await selectStep('Overall');
-  await pressButton('Finish');
-}
 
 test('a fresh install opens the profile, and saving it shows "No flights yet"', async () => {
   await renderApp();

@@ -3,6 +3,7 @@ import {getVisibleScreen, pressBack, pressButton, relaunchApp, renderApp} from '
 import {
   chooseStyle,
   doubleTapButton,
+  finishTasting,
   getField,
   getOption,
   launchEntry,
@@ -22,8 +23,7 @@ test('answers and a half-typed comment are back after the app is killed', async 
   const services = await launchEntry();
   await selectOption('Malt', 'Low');
   await selectOption('Hops', 'High');
-  await selectStep('Overall');
-  await pressButton('Finish');
+  await finishTasting();
   await typeText('Aroma comment', 'Fresh grapefruit and a hi');
 
   await relaunchApp(services);

@@ -2,6 +2,7 @@ import {pressButton} from '../renderApp';
 import {JUDGED, REVIEWED} from '../seed';
 import {
   chooseStyle,
+  finishTasting,
   getField,
   launchEntry,
   launchFlight,
@@ -11,7 +12,6 @@ import {
   queryRole,
   queryText,
   selectOption,
-  selectStep,
   shareSheet,
   typeText,
 } from './screenActions';
@@ -22,8 +22,7 @@ const BUTTERY = {...JUDGED, answers: {...JUDGED.answers, 'aroma.diacetyl': 2}};
 test('Mark reviewed is disabled while a section has no score', async () => {
   await launchEntry({answers: JUDGED.answers});
 
-  await selectStep('Overall');
-  await pressButton('Finish');
+  await finishTasting();
 
   expect(queryText('Still needs a score: Overall.')).toBeOnTheScreen();
   expect(queryButton('Mark reviewed')).toBeDisabled();
@@ -34,8 +33,7 @@ test('an unanswered attribute links to its tasting step, and its link disappears
 
   await pressButton('Answer Carbonation in Mouthfeel');
   await selectOption('Carbonation', 'Moderate');
-  await selectStep('Overall');
-  await pressButton('Finish');
+  await finishTasting();
 
   expect(queryButton('Answer Carbonation in Mouthfeel')).toBeNull();
   expect(queryButton('Answer Warmth in Mouthfeel')).toBeOnTheScreen();
@@ -52,8 +50,7 @@ test('an edited comment survives a changed answer, with a notice', async () => {
 
   await pressButton('Edit answers, Aroma');
   await selectOption('Malt', 'Low');
-  await selectStep('Overall');
-  await pressButton('Finish');
+  await finishTasting();
 
   expect(getField('Aroma comment')).toHaveDisplayValue('My own words.');
   expect(queryText(/^The answers changed after you set this comment/)).toBeOnTheScreen();

@@ -92,6 +92,11 @@ export async function selectStep(label: string) {
   await pressElement(getVisibleScreen().getByRole('tab', {name: new RegExp(`^${label},`)}));
 }
 
+export async function finishTasting() {
+  await selectStep('Overall');
+  await pressButton('Finish');
+}
+
 export async function selectRatings(accuracy: number, technical: number, intangibles: number) {
   await selectOption('Stylistic accuracy', String(accuracy));
   await selectOption('Technical merit', String(technical));
