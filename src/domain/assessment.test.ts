@@ -128,8 +128,12 @@ describe('assessAnswer for a custom descriptor', () => {
 describe('assessAnswer for a specialty style without a base style', () => {
   const style = {acceptsBaseStyle: true};
 
-  it.each(['flavor.roast', 'mouthfeel.astringency'])('deducts nothing for unlisted %s, which is not a fault', id => {
-    expect(getOutcome(id, 2, style)).toEqual(['unspecified', 0]);
+  it('deducts nothing for unlisted roast, which is not a fault', () => {
+    expect(getOutcome('flavor.roast', 2, style)).toEqual(['unspecified', 0]);
+  });
+
+  it('deducts for astringency, which the guidelines count as a fault', () => {
+    expect(getOutcome('mouthfeel.astringency', 2, style)).toEqual(['inappropriate', 10]);
   });
 
   it('deducts for a fault', () => {

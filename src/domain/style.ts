@@ -80,7 +80,8 @@ export function isRejectedByStyle(descriptor: Descriptor, style: StyleProfile): 
   if (style.inappropriate.includes(descriptor.id)) {
     return true;
   }
-  const isDefaultIgnored = style.isOpenEnded && descriptor.kind !== 'fault' && descriptor.kind !== 'custom';
+  // Astringency, the one attribute that is inappropriate by default, is a technical fault in the guidelines.
+  const isDefaultIgnored = style.isOpenEnded && descriptor.kind === 'subdescriptor';
   return (
     style.expectations[descriptor.id] === undefined && !isDefaultIgnored && descriptor.defaultAppropriate === false
   );
