@@ -39,7 +39,7 @@ export function FieldError({children}: {children: string}): ReactElement {
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="circleAlert" size={17} color="offStyle" />
-      <Text role="alert" aria-live="polite" variant="caption" color="offStyle">
+      <Text role="alert" accessibilityLiveRegion="polite" variant="caption" color="offStyle">
         {children}
       </Text>
     </Row>

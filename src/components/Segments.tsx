@@ -36,10 +36,16 @@ function estimateWordWidth(label: string): number {
   return Math.max(...label.split(/[\s-]/).map(word => word.length)) * 7 + 8;
 }
 
-export const EXPECTED_HINT = 'Within the style’s range';
+/** The bottom padding that a cell needs for its `RangeUnderline`. */
+export const UNDERLINE_SPACE = 7;
 
-export function RangeUnderline({isVisible}: {isVisible: boolean}): ReactElement {
-  return <View style={styles.underline(isVisible)} />;
+export function RangeUnderline(): ReactElement {
+  return <View style={styles.underline} />;
+}
+
+/** Repeats `groupLabel`, because VoiceOver does not read the label of a radio group. */
+export function buildOptionHint(groupLabel: string, isExpected = false): string {
+  return isExpected ? `${groupLabel}, within the style’s range` : groupLabel;
 }
 
 export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
@@ -54,12 +60,15 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
         const unselectedColor = option.isExpected ? 'inStyleTint' : 'controlBackground';
         const unselectedTextColor = option.isExpected ? 'inStyle' : 'textMuted';
         return (
-          <View key={option.label} style={styles.cell(minWidth, isGrid || fontScale > MAX_SINGLE_ROW_FONT_SCALE)}>
+          <View
+            key={option.label}
+            style={styles.cell(minWidth, isGrid || fontScale > MAX_SINGLE_ROW_FONT_SCALE, hasRange)}
+          >
             <Touchable
               role="radio"
               aria-label={option.accessibilityLabel ?? option.label}
               aria-checked={isSelected}
-              accessibilityHint={option.isExpected ? EXPECTED_HINT : undefined}
+              accessibilityHint={buildOptionHint(label, option.isExpected)}
               onPress={() => onSelect(option.value)}
               style={styles.segment(isSelected ? selectedColor : unselectedColor)}
             >
@@ -73,7 +82,7 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
                 </Text>
               </Pulse>
             </Touchable>
-            {hasRange && <RangeUnderline isVisible={option.isExpected ?? false} />}
+            {option.isExpected && <RangeUnderline />}
           </View>
         );
       })}
@@ -83,9 +92,16 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
 
 const styles = StyleSheet.create(({colors}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginHorizontal: -2},
-  cell: (minWidth: number, isGrid: boolean) => ({flexGrow: 1, flexBasis: isGrid ? '33%' : 0, minWidth}),
-  segment: (color: keyof Colors) => ({
+  // A row, because in a wrapped column Yoga grows each segment to the height of the whole group.
+  cell: (minWidth: number, isGrid: boolean, hasRange: boolean) => ({
+    flexDirection: 'row',
     flexGrow: 1,
+    flexBasis: isGrid ? '33%' : 0,
+    minWidth,
+    paddingBottom: hasRange ? UNDERLINE_SPACE : 0,
+  }),
+  segment: (color: keyof Colors) => ({
+    flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: 2,
@@ -93,9 +109,5 @@ const styles = StyleSheet.create(({colors}) => ({
     borderRadius: RADII.segment,
     backgroundColor: colors[color],
   }),
-  underline: (isVisible: boolean) => ({
-    height: 3,
-    marginTop: SPACING.xs,
-    backgroundColor: isVisible ? colors.inStyle : 'transparent',
-  }),
+  underline: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 3, backgroundColor: colors.inStyle},
 }));

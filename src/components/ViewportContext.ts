@@ -3,7 +3,7 @@ import type {View} from 'react-native';
 
 /** The scrolling area of a screen, as its fields and scales see it. */
 export interface Viewport {
-  /** Null before layout, and on a screen that is a virtualized list. */
+  /** Null before layout. */
   height: number | null;
   /** The focused field stays visible when the keyboard or a toast resizes the viewport. */
   setFieldFocus(field: View | null, isFocused: boolean): void;

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native-unistyles';
 import {scheduleOnRN} from 'react-native-worklets';
 import {clampToRange} from '../domain/scales';
 import type {Page} from '../pdf/page';
-import {RADII, SPACING} from '../theme/tokens';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
 import {IconButton} from './Button';
 import {PagePreview} from './PagePreview';
 
@@ -14,6 +14,8 @@ import {PagePreview} from './PagePreview';
 const MAX_PAGE_PIXEL_WIDTH = 3300;
 const MAX_PAGE_WIDTH = Math.min(1100, MAX_PAGE_PIXEL_WIDTH / PixelRatio.get());
 const ZOOM_STEP = 1.6;
+/** Kept free below the page, so that the zoom buttons do not cover the total. */
+const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 const CENTERED_CONTENT = {flexGrow: 1, justifyContent: 'center'} as const;
 
 /** A pinch scales the picture while it lasts, then redraws the page at the new width, so that text stays sharp. */
@@ -24,7 +26,8 @@ export function ZoomablePage({page, label}: {page: Page; label: string}): ReactE
   const animatedStyle = useAnimatedStyle(() => ({transform: [{scale: pinchScale.get()}]}));
 
   const padding = 2 * SPACING.md;
-  const fittedWidth = frame && Math.min(frame.width - padding, ((frame.height - padding) * page.width) / page.height);
+  const fittedWidth =
+    frame && Math.min(frame.width - padding, ((frame.height - padding - CONTROLS_HEIGHT) * page.width) / page.height);
   const maxZoom = Math.max(1, MAX_PAGE_WIDTH / (fittedWidth ?? MAX_PAGE_WIDTH));
   const zoomBy = (factor: number): void => {
     pinchScale.set(1);
@@ -76,11 +79,11 @@ export function ZoomablePage({page, label}: {page: Page; label: string}): ReactE
 
 const styles = StyleSheet.create(({colors}) => ({
   frame: {flex: 1, overflow: 'hidden', backgroundColor: colors.controlBackground},
-  page: {margin: SPACING.md, boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)'},
+  page: {margin: SPACING.md, marginBottom: SPACING.md + CONTROLS_HEIGHT, boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)'},
   controls: {
     position: 'absolute',
     right: SPACING.md,
-    bottom: SPACING.md,
+    bottom: SPACING.sm,
     flexDirection: 'row',
     borderRadius: RADII.pill,
     borderWidth: 1,

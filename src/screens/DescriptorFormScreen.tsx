@@ -22,7 +22,7 @@ import {useForm} from './shared/useForm';
 const SECTION_OPTIONS = DESCRIPTOR_SECTIONS.map(section => ({value: section, label: SECTION_LABELS[section]}));
 
 const DEFAULT_OPTIONS = [
-  {value: null, label: 'Ask each time'},
+  {value: null, label: 'Ask each\ntime', accessibilityLabel: 'Ask each time'},
   {value: true, label: 'Appropriate'},
   {value: false, label: 'Inappropriate'},
 ];

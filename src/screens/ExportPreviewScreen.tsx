@@ -20,6 +20,7 @@ export const ExportPreviewScreen = observer(function ExportPreviewScreen({entry}
       width="wide"
       footer={
         <DeliveryActions
+          isCompact
           isDisabled={entry.state === 'draft'}
           onDeliver={method => exporter.exportSheet(entry, method)}
         />

@@ -58,7 +58,7 @@ const SheetRow = observer(function SheetRow({
       <RowContent>
         <EntryGlass entry={entry} height={30} />
         <Stack gap="none" isFlexible>
-          <Text>{fileName}</Text>
+          <Text variant="secondary">{fileName}</Text>
           {warnings.map(warning => (
             <FieldError key={warning}>{warning}</FieldError>
           ))}

@@ -120,7 +120,7 @@ export const FlightFormScreen = observer(function FlightFormScreen({flight}: {fl
           <Stack gap="none">
             <Text>Score tolerance</Text>
             <Text variant="caption" color="textMuted">
-              Flags a wider gap
+              Between two judges
             </Text>
           </Stack>
           <Stepper

@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
-import {Chip, ChipRow} from '../components/Chip';
 import {Icon} from '../components/Icon';
+import {Segments} from '../components/Segments';
 import {Row} from '../components/Stack';
 import {Stepper} from '../components/Stepper';
 import {Text} from '../components/Text';
@@ -19,6 +19,12 @@ import {Screen} from './shared/Screen';
 import {useNavigator} from './shared/ScreenContext';
 import {LowTotalReminder} from './shared/TotalCard';
 
+const BAND_OPTIONS = BANDS.map(band => ({
+  value: band,
+  label: `${band.label}\n${formatBandRange(band)}`,
+  accessibilityLabel: `${band.label} ${formatBandRange(band)}`,
+}));
+
 /** Opens on the middle of the guide band when the total is missing or above it, else on the total. */
 function getInitialTotal({total, evaluation}: EntryModel): number {
   const guideBand = computeGuideBand(evaluation);
@@ -32,7 +38,6 @@ export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: 
   const navigator = useNavigator();
   const [targetTotal, setTargetTotal] = useState(() => getInitialTotal(entry));
   const scores = distributeTotal(entry.record, targetTotal);
-  const targetBand = getBand(targetTotal);
 
   const applyTotal = (): void => {
     if (navigator.isActive() && entry.applyEdit(record => setTotal(record, targetTotal))) {
@@ -52,20 +57,13 @@ export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: 
         <Row justify="center">
           <Stepper label="total" value={targetTotal} max={MAX_TOTAL} isLarge onChange={setTargetTotal} />
         </Row>
-        <View role="radiogroup" aria-label="Band">
-          <ChipRow>
-            {BANDS.map(band => (
-              <Chip
-                key={band.label}
-                role="radio"
-                aria-checked={band === targetBand}
-                label={`${band.label} ${formatBandRange(band)}`}
-                tone={band === targetBand ? 'accent' : null}
-                onPress={() => setTargetTotal(Math.max(CUSTOMARY_MIN_TOTAL, getBandMidpoint(band)))}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <Segments
+          label="Band"
+          isGrid
+          options={BAND_OPTIONS}
+          selectedValue={getBand(targetTotal)}
+          onSelect={band => setTargetTotal(Math.max(CUSTOMARY_MIN_TOTAL, getBandMidpoint(band)))}
+        />
       </Card>
       <LowTotalReminder total={targetTotal} />
       <Card>

@@ -7,7 +7,6 @@ import {Icon} from '../components/Icon';
 import {ListRow} from '../components/ListRow';
 import {Segments, type SegmentOption} from '../components/Segments';
 import {Heading, Text} from '../components/Text';
-import {formatRank} from '../domain/profile';
 import type {PaperSize} from '../domain/scoresheet';
 import {formatCount, joinDetails} from '../domain/text';
 import {useIsActive} from './shared/navigationHooks';
@@ -67,7 +66,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
           isFirst
           isLast={false}
           title={profile.hasName ? record.name : 'Add your name'}
-          subtitle={joinDetails(['Profile', record.judgeId, formatRank(record)])}
+          subtitle={joinDetails(['Profile', record.judgeId, record.rank])}
           onPress={() => navigator.navigate({name: 'Profile'})}
         />
         <ListRow

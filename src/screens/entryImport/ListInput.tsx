@@ -55,7 +55,14 @@ export function ListInput({text, onChangeText, onParsed}: ListInputProps): React
     <Screen
       footer={
         <FooterActions>
-          <Button label="Open file" icon="folderOpen" variant="secondary" isBusy={isReadingFile} onPress={openFile} />
+          <Button
+            label="Open file"
+            isFlexible
+            icon="folderOpen"
+            variant="secondary"
+            isBusy={isReadingFile}
+            onPress={openFile}
+          />
           <Button label="Check list" isFlexible isDisabled={text.trim() === ''} onPress={() => parseText(text)} />
         </FooterActions>
       }
@@ -71,7 +78,7 @@ export function ListInput({text, onChangeText, onParsed}: ListInputProps): React
       )}
       <TextField
         label="Entry list"
-        placeholder={'1042 21A\n1043 Hazy IPA\n1044 29A sour cherries'}
+        placeholder={'For example:\n1042 21A\n1043 Hazy IPA\n1044 29A sour cherries'}
         hint={`Up to ${MAX_ENTRIES_PER_FLIGHT} entries. You check them before they are added.`}
         multiline
         minLineCount={7}

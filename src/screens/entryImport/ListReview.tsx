@@ -140,7 +140,7 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
       ListFooterComponent={skippedLines.length > 0 ? <SkippedLines skippedLines={skippedLines} /> : null}
       footer={
         <FooterActions>
-          <Button label="Edit list" variant="secondary" onPress={editList} />
+          <Button label="Edit list" isFlexible variant="secondary" onPress={editList} />
           <Button
             label={`Add ${entryCountLabel}`}
             isFlexible

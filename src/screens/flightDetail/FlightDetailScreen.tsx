@@ -73,6 +73,7 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
             <Button
               label={`Export ${finalizedCount}`}
               icon="share"
+              isFlexible
               variant="secondary"
               onPress={() => navigator.navigate({name: 'FlightExport', flightId})}
             />

@@ -1,13 +1,15 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Field} from '../../components/Field';
+import {View} from 'react-native';
 import {getRowEdges, ListHeading} from '../../components/ListRow';
 import {Segments, type SegmentOption} from '../../components/Segments';
-import {Stack} from '../../components/Stack';
+import {Row, Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
 import {formatRankLabel, rankEntries} from '../../domain/ranking';
 import type {SummaryFormat} from '../../stores/ExportStore';
 import type {DeliveryMethod} from '../../stores/FileDelivery';
 import type {FlightModel} from '../../stores/FlightModel';
+import {useLayout} from '../../theme/useLayout';
 import {DeliveryActions} from '../shared/FooterActions';
 import {useTopBar} from '../shared/navigationHooks';
 import {ListScreen} from '../shared/Screen';
@@ -19,8 +21,11 @@ const FORMAT_OPTIONS: SegmentOption<SummaryFormat>[] = [
   {value: 'csv', label: 'CSV'},
 ];
 
+const FORMAT_CONTROL_WIDTH = 104;
+
 export const FlightSummaryScreen = observer(function FlightSummaryScreen({flight}: {flight: FlightModel}) {
   const {exporter, toasts} = useStores();
+  const {fontScale} = useLayout();
   const [format, setFormat] = useState<SummaryFormat>('pdf');
   const rankedEntries = rankEntries(flight.entries.map(({record}) => record));
   useTopBar({title: 'Summary', subtitle: flight.record.name});
@@ -46,15 +51,20 @@ export const FlightSummaryScreen = observer(function FlightSummaryScreen({flight
           />
         ) : null;
       }}
-      ListHeaderComponent={
-        <Stack gap="none">
-          <Field label="Export as" hint={exporter.getFlightFileName(flight, 'summary', format)}>
-            <Segments label="Export as" options={FORMAT_OPTIONS} selectedValue={format} onSelect={setFormat} />
-          </Field>
-          <ListHeading>Ranked by agreed score, else your own. “=” is a tie.</ListHeading>
+      ListHeaderComponent={<ListHeading>By agreed score, else your own. “=” is a tie.</ListHeading>}
+      footer={
+        <Stack gap="sm">
+          <Row gap="md">
+            <View style={{width: FORMAT_CONTROL_WIDTH * fontScale}}>
+              <Segments label="Export as" options={FORMAT_OPTIONS} selectedValue={format} onSelect={setFormat} />
+            </View>
+            <Text variant="caption" color="textMuted" numberOfLines={3} isFlexible>
+              {exporter.getFlightFileName(flight, 'summary', format)}
+            </Text>
+          </Row>
+          <DeliveryActions onDeliver={exportSummary} />
         </Stack>
       }
-      footer={<DeliveryActions onDeliver={exportSummary} />}
     />
   );
 });

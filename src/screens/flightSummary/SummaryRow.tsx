@@ -12,7 +12,11 @@ import {applyPrintedChanges, AWARD_LABELS, AWARD_RANKS, type AwardRank, type Ent
 import type {EntryModel} from '../../stores/EntryModel';
 import {EntryHeading} from '../shared/EntryHeading';
 
-const AWARD_OPTIONS = AWARD_RANKS.map(awardRank => ({value: awardRank, label: AWARD_LABELS[awardRank]}));
+const AWARD_OPTIONS = AWARD_RANKS.map(awardRank => ({
+  value: awardRank,
+  label: AWARD_LABELS[awardRank].replace(' ', '\n'),
+  accessibilityLabel: AWARD_LABELS[awardRank],
+}));
 
 interface SummaryRowProps extends RowEdges {
   entry: EntryModel;

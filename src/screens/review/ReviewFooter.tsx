@@ -30,9 +30,10 @@ export const ReviewFooter = observer(function ReviewFooter({entry}: {entry: Entr
   };
 
   return (
-    <FooterActions>
+    <FooterActions isCompact>
       <Button
         label="Export"
+        isFlexible
         variant="secondary"
         icon={state === 'draft' ? undefined : 'share'}
         isDisabled={state === 'draft'}

@@ -4,6 +4,7 @@ import {Columns} from '../../components/Stack';
 import {SECTIONS, type Section} from '../../domain/sections';
 import {joinDetails} from '../../domain/text';
 import type {EntryModel} from '../../stores/EntryModel';
+import {useLayout} from '../../theme/useLayout';
 import {STATE_BADGES} from '../shared/entryDisplay';
 import {EntryNotices} from '../shared/EntryNotices';
 import {useTopBar} from '../shared/navigationHooks';
@@ -36,6 +37,7 @@ const ReviewTopBar = observer(function ReviewTopBar({entry}: {entry: EntryModel}
 });
 
 export function ReviewScreen({entry}: {entry: EntryModel}): ReactElement {
+  const {isWide} = useLayout();
   const renderSection = (section: Section): ReactElement => (
     <SectionCard key={section} entry={entry} section={section} />
   );
@@ -49,12 +51,13 @@ export function ReviewScreen({entry}: {entry: EntryModel}): ReactElement {
             <EntryNotices entry={entry} />
             <SheetWarnings entry={entry} />
             {LEFT_SECTIONS.map(renderSection)}
+            {isWide && <ConsensusCard entry={entry} />}
           </>
         }
         right={
           <>
             {RIGHT_SECTIONS.map(renderSection)}
-            <ConsensusCard entry={entry} />
+            {!isWide && <ConsensusCard entry={entry} />}
           </>
         }
       />

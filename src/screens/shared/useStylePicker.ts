@@ -1,4 +1,3 @@
-import {Keyboard} from 'react-native';
 import type {StyleRequest} from '../../stores/StyleSelection';
 import {useNavigator, useStores} from './ScreenContext';
 
@@ -7,7 +6,6 @@ export function useStylePicker(flightId: string): (request: StyleRequest) => voi
   const {styleSelection} = useStores();
   const navigator = useNavigator();
   return request => {
-    Keyboard.dismiss();
     styleSelection.setRequest(request);
     navigator.navigate({name: 'StylePicker', flightId});
   };

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {StyleSheet} from 'react-native-unistyles';
 import {Icon} from '../../components/Icon';
 import {Pulse} from '../../components/Motion';
-import {EXPECTED_HINT, RangeUnderline, type SegmentOption} from '../../components/Segments';
+import {buildOptionHint, RangeUnderline, UNDERLINE_SPACE, type SegmentOption} from '../../components/Segments';
 import {Row} from '../../components/Stack';
 import {Touchable} from '../../components/Touchable';
 import type {EntryModel} from '../../stores/EntryModel';
@@ -34,7 +34,7 @@ export function ColorSwatches({entry, options, selectedValue, onSelect}: ColorSw
             role="radio"
             aria-label={accessibilityLabel}
             aria-checked={value === selectedValue}
-            accessibilityHint={isExpected ? EXPECTED_HINT : undefined}
+            accessibilityHint={buildOptionHint('Color', isExpected)}
             onPress={() => onSelect(value)}
             style={styles.cell}
           >
@@ -45,7 +45,7 @@ export function ColorSwatches({entry, options, selectedValue, onSelect}: ColorSw
                 )}
               </Pulse>
             </View>
-            <RangeUnderline isVisible={isExpected} />
+            {isExpected && <RangeUnderline />}
           </Touchable>
         ))}
       </View>
@@ -55,7 +55,7 @@ export function ColorSwatches({entry, options, selectedValue, onSelect}: ColorSw
 
 const styles = StyleSheet.create(({colors}) => ({
   grid: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginHorizontal: -2},
-  cell: {width: '16.66%'},
+  cell: {width: '16.66%', paddingBottom: UNDERLINE_SPACE},
   swatch: (value: number, isSelected: boolean) => ({
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,13 +12,22 @@ import {useLayout} from '../../theme/useLayout';
 import {FooterActions} from '../shared/FooterActions';
 import {useNavigator, useStores} from '../shared/ScreenContext';
 
+/** Above this text scale, three lines would take the room of the scales. */
+const MAX_THREE_LINE_FONT_SCALE = 1.3;
+
 const LastSentence = observer(function LastSentence({entry, section}: {entry: EntryModel; section: Section}) {
   const {lastAnswerId} = useStores().tasting;
   const {fontScale} = useLayout();
   const sentence = draftSentence(entry.evaluation, section, lastAnswerId);
   return (
-    <View style={{justifyContent: 'center', minHeight: 2 * TYPOGRAPHY.secondary.lineHeight * fontScale}}>
-      <Text variant="secondary" color="textMuted" numberOfLines={3} aria-live="polite">
+    <View
+      aria-live="polite"
+      style={{
+        justifyContent: 'center',
+        minHeight: 2 * TYPOGRAPHY.secondary.lineHeight * Math.min(fontScale, MAX_THREE_LINE_FONT_SCALE),
+      }}
+    >
+      <Text variant="secondary" color="textMuted" numberOfLines={fontScale > MAX_THREE_LINE_FONT_SCALE ? 1 : 3}>
         {sentence === '' ? 'Tap what you perceive. Your comment builds here.' : sentence}
       </Text>
     </View>
