@@ -10,7 +10,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 
 /** Runs the steps once, then changes the device and the color scheme around the same state. */
 async function captureScenario(preview: Preview, scenario: Scenario): Promise<void> {
-  const app = await preview.launchApp(getLaunchOptions(scenario));
+  const {app, releasePage} = await preview.launchApp(getLaunchOptions(scenario));
   try {
     await enterScenario(app, scenario);
     for (const [deviceName, device] of Object.entries(DEVICES)) {
@@ -22,7 +22,7 @@ async function captureScenario(preview: Preview, scenario: Scenario): Promise<vo
       }
     }
   } finally {
-    await app.page.close();
+    await releasePage();
   }
 }
 

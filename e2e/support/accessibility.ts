@@ -7,5 +7,5 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
   // Serializing the passed checks would take longer than running them.
   return page.evaluate<string[]>(`
     axe.run({resultTypes: ['violations']}).then(({violations}) =>
-      violations.flatMap(({id, nodes}) => nodes.map(({html}) => id + ': ' + html)))`);
+      violations.flatMap(({id, nodes}) => nodes.map(({html, failureSummary}) => [id, html, failureSummary].join(' | '))))`);
 }

@@ -1,11 +1,12 @@
 import {after, before, type TestContext} from 'node:test';
-import type {Browser} from 'playwright-core';
+import type {Browser, Page} from 'playwright-core';
 import {launchChromium} from '../../scripts/launchChromium';
 import {AppDriver} from './AppDriver';
 import {DEVICES} from './devices';
 import {serveBundle, TEST_BUNDLE_DIRECTORY, type PreviewServer} from './previewServer';
 import {buildStorage, START_TIME, type Seed} from './seededStorage';
 
+const PHONE_VIEWPORT = {width: DEVICES.phone.width, height: DEVICES.phone.height};
 const ACTION_TIMEOUT_MS = 20_000;
 // The development server's first load also compiles the dependencies.
 const LOAD_TIMEOUT_MS = 180_000;
@@ -18,9 +19,15 @@ export interface LaunchOptions {
 }
 
 export interface Preview {
-  /** Opens the app on a phone, in a new browser profile. */
-  launchApp(options?: LaunchOptions): Promise<AppDriver>;
+  /** Opens the app on a phone in the light scheme, with no data but that of `options.seed`. */
+  launchApp(options?: LaunchOptions): Promise<RunningApp>;
   close(): Promise<void>;
+}
+
+export interface RunningApp {
+  app: AppDriver;
+  /** Returns the page to the pool. */
+  releasePage(): Promise<void>;
 }
 
 /** Runs in the page. A reload keeps what the app has stored since. */
@@ -33,25 +40,43 @@ function initializePage(storageEntries: [string, string][]): void {
   crypto.randomUUID = () => `00000000-0000-4000-9000-${String(++idCount).padStart(12, '0')}`;
 }
 
-async function launchApp(browser: Browser, url: string, {seed, initScript}: LaunchOptions = {}): Promise<AppDriver> {
-  const {width, height} = DEVICES.phone;
+async function createPage(browser: Browser): Promise<Page> {
   const page = await browser.newPage({
-    viewport: {width, height},
+    viewport: PHONE_VIEWPORT,
     isMobile: true,
     hasTouch: true,
     locale: 'en-US',
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const app = new AppDriver(page);
-  await page.clock.setSystemTime(START_TIME);
   // tsx wraps named functions in its `__name` helper, also those that Playwright sends to the page.
   await page.addInitScript('globalThis.__name = target => target');
-  await page.addInitScript(initializePage, seed ? await buildStorage(seed) : []);
-  if (initScript) await page.addInitScript(initScript);
+  return page;
+}
+
+async function clearOriginData(page: Page, url: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const {origin} = new URL(url);
+  await session.send('Storage.clearDataForOrigin', {origin, storageTypes: 'local_storage,cache_storage'});
+  await session.detach();
+}
+
+/** Loads the app in `page`. Returns the function that restores the page's initial state. */
+async function loadApp(page: Page, url: string, {seed, initScript}: LaunchOptions): Promise<() => Promise<void>> {
+  await page.clock.setSystemTime(START_TIME);
+  const scripts = [await page.addInitScript(initializePage, seed ? await buildStorage(seed) : [])];
+  if (initScript) scripts.push(await page.addInitScript(initScript));
   await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
   await page.getByRole('main').waitFor({timeout: LOAD_TIMEOUT_MS});
-  return app;
+  return async () => {
+    await Promise.all(scripts.map(script => script.dispose()));
+    await page.context().setOffline(false);
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await page.emulateMedia({colorScheme: 'light'});
+    await clearOriginData(page, url);
+    await page.clearPageErrors();
+    page.removeAllListeners('console');
+  };
 }
 
 /** Starts Chromium. Closing the result also closes `server`. */
@@ -60,8 +85,21 @@ export async function startPreview(server: PreviewServer): Promise<Preview> {
     await server.close();
     throw error;
   });
+  // A reused page keeps its renderer process and its compiled code.
+  const idlePages: Page[] = [];
   return {
-    launchApp: options => launchApp(browser, server.url, options),
+    async launchApp(options = {}) {
+      const page = idlePages.pop() ?? (await createPage(browser));
+      const app = new AppDriver(page);
+      const resetPage = await loadApp(page, server.url, options);
+      return {
+        app,
+        async releasePage() {
+          await resetPage();
+          idlePages.push(page);
+        },
+      };
+    },
     async close() {
       await browser.close();
       await server.close();
@@ -70,7 +108,7 @@ export async function startPreview(server: PreviewServer): Promise<Preview> {
 }
 
 /**
- * Shares one preview between the tests of a file. The returned function launches an app that closes with the test, and
+ * Shares one preview between the tests of a file. The returned function launches an app for one test, and
  * fails the test on an uncaught error in the page.
  */
 export function setUpPreview(
@@ -82,10 +120,10 @@ export function setUpPreview(
   });
   after(() => preview.close());
   return async (testContext, options) => {
-    const app = await preview.launchApp(options);
+    const {app, releasePage} = await preview.launchApp(options);
     testContext.after(async () => {
       const [pageError] = await app.page.pageErrors();
-      await app.page.close();
+      await releasePage();
       if (pageError) throw pageError;
     });
     return app;
