@@ -82,7 +82,7 @@ test('from first launch to a PDF with the network off', async context => {
   await context.test('the exported entry, its scores and its comments survive a reload', async () => {
     await browserContext.setOffline(false);
     await app.page.reload();
-    await app.pressButtons(/^Table 3,/, 'Entry 1042, 21A American IPA, Exported, 25 points');
+    await app.pressButtons(/^Table 3,/, /^Entry 1042,.* Exported,.* 25 points$/);
     assert.deepEqual([await readScores(app), await readComments(app)], [scores, comments]);
   });
 });

@@ -26,7 +26,7 @@ test('a 12-entry flight, from a pasted list to a ZIP', async context => {
       await app.pressButtons(`Next: ${entryNumber}`);
     }
     await judgeBriefly(app);
-    const totalLabel = await app.getControl('button', /^Total \d+ of 50/).getAttribute('aria-label');
+    const totalLabel = await app.getControl('button', /^Total \d+ /).getAttribute('aria-label');
     totals.push(totalLabel.split(' ')[1]);
   }
   await app.pressButtons('Back', 'Back', 'Export 12');

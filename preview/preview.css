@@ -54,3 +54,8 @@ main {
 main div[aria-hidden='true'] {
   text-size-adjust: calc(min(var(--fontScale), 1.2) * 100%);
 }
+
+/* Yoga has no automatic minimum size, so on a phone a word that is wider than its row wraps. */
+[dir='auto']:not(input, textarea) {
+  min-width: 0;
+}

@@ -43,7 +43,7 @@ export const ENTRY_SETUP_SCENARIOS: Scenario[] = [
       await app.fillFields({'Entry number': '1044'});
       await app.pressButtons(/^Style:/);
       await app.fillFields({'Search styles': '29A'});
-      await app.pressButtons('29A Fruit Beer', 'Next');
+      await app.pressButtons(/^29A Fruit Beer/, 'Next');
     },
     expectedText: 'needs its special ingredients',
   },

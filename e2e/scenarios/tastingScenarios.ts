@@ -87,7 +87,7 @@ export const TASTING_SCENARIOS: Scenario[] = [
     expectedText: /^Auto$/,
   },
   {
-    name: 'aroma-special-ingredients-open',
+    name: 'aroma-special-ingredients-dialog',
     seed: seedLongText,
     runSteps: pressButtons(CONTINUE_CARD, /^Morello/),
     expectedText: LONG_TEXT.specialInfo,

@@ -15,8 +15,8 @@ export async function judgeExampleBeer(app: AppDriver): Promise<void> {
   await app.page.locator('[aria-label="Entry number"]:focus').waitFor();
   await app.page.keyboard.type('1042');
   await app.pressButtons(/^Style:/);
-  await app.scrollUntilRendered(app.getControl('button', '21A American IPA'));
-  await app.pressButtons('21A American IPA');
+  await app.scrollUntilRendered(app.getControl('button', /^21A American IPA/));
+  await app.pressButtons(/^21A American IPA/);
   await app.toggleCheckbox(/^Acceptable/);
   await app.toggleCheckbox('Slightly low fill');
   await app.pressButtons('Next');

@@ -74,3 +74,9 @@
   background: var(--offStyleTint);
   color: var(--offStyle);
 }
+
+/* A long message scrolls and the buttons stay visible, as in a phone's alert. */
+.dialog-buttons {
+  position: sticky;
+  bottom: 0;
+}
