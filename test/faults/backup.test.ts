@@ -97,7 +97,7 @@ test('saveBackup refuses data that a restore would refuse for its size', async (
 
   await stores.backups.saveBackup();
 
-  expect(services.documents.savedFiles).toEqual([]);
+  expect(services.documents.savedFiles.map(({name}) => name)).toEqual([]);
   expect(stores.toasts.currentToast.message).toMatch(/^Your data is over 100 MB/);
 });
 
