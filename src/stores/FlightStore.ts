@@ -31,7 +31,12 @@ export class FlightStore {
 
   /** Newest first. */
   get flights(): FlightModel[] {
-    return [...this.flightsReference.get()].sort((left, right) => compareNewestFirst(left.record, right.record));
+    // Reading each observable record once, instead of once a comparison, keeps a long list fast.
+    return this.flightsReference
+      .get()
+      .map(flight => ({flight, record: flight.record}))
+      .sort((left, right) => compareNewestFirst(left.record, right.record))
+      .map(({flight}) => flight);
   }
 
   /** The entry that the judge tasted last, while it is a draft. */
