@@ -3,15 +3,16 @@ import type {Services} from '../services';
 import {DatePicker} from './DatePicker';
 import {dialogs} from './dialogs';
 import {excludeDataFromBackup} from './directories';
-import {documents} from './documents';
+import {documents, removeLocalCopies} from './documents';
 import {files} from './files';
 import {navigation} from './navigation/navigation';
 import {createStorage} from './storage';
 import {createUuid} from './uuid';
 
 export function createNativeServices(): Services {
-  // The attribute persists, and a failed call is repeated at the next launch.
+  // A failed call is repeated at the next launch.
   excludeDataFromBackup().catch(console.error);
+  removeLocalCopies().catch(console.error);
   return {
     storage: createStorage(),
     files,

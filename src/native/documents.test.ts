@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {deviceFiles, pickerModule, rejectWithCode, shareModule, viewerModule} from '../../test/fakes/nativeModules';
-import {documents} from './documents';
+import {documents, removeLocalCopies} from './documents';
 import {files} from './files';
 
 const FILE = {path: 'flight/42.pdf', mimeType: 'application/pdf'};
@@ -158,4 +158,13 @@ describe('pickFile', () => {
 
     await expect(documents.pickFile(3)).rejects.toThrow('Copying "content://list.csv" failed: Offline');
   });
+});
+
+test('removeLocalCopies removes a leftover copy of a picked file and keeps other cache files', async () => {
+  deviceFiles.set('/My App/Caches/uuid/picked-file', 'AID/');
+  deviceFiles.set('/My App/Caches/other/data', 'AID/');
+
+  await removeLocalCopies();
+
+  expect([...deviceFiles.keys()]).toEqual(['/My App/Caches/other/data']);
 });

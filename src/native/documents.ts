@@ -1,4 +1,4 @@
-import {readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, exists, readDir, readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments} from '@react-native-documents/picker';
 import {errorCodes as viewerErrorCodes, viewDocument} from '@react-native-documents/viewer';
 import {toByteArray} from 'base64-js';
@@ -8,6 +8,8 @@ import type {DeliveryResult, DocumentService, PickResult, StoredFile} from '../s
 import {EXPORT_DIRECTORY} from './directories';
 import {copyToShareCache} from './files';
 import {convertPathToUrl, convertUrlToPath, getFileName, getParentDirectory, resolvePath} from './paths';
+
+const LOCAL_COPY_NAME = 'picked-file';
 
 function getExportUrl(path: string): string {
   return convertPathToUrl(resolvePath(EXPORT_DIRECTORY, path));
@@ -47,7 +49,7 @@ async function viewFile({path, mimeType}: StoredFile): Promise<'opened'> {
 }
 
 async function readLocalCopy(uri: string, maxByteCount: number): Promise<PickResult> {
-  const [copy] = await keepLocalCopy({files: [{uri, fileName: 'import'}], destination: 'cachesDirectory'});
+  const [copy] = await keepLocalCopy({files: [{uri, fileName: LOCAL_COPY_NAME}], destination: 'cachesDirectory'});
   if (copy.status === 'error') throw new Error(`Copying "${uri}" failed: ${copy.copyError}`);
   const path = convertUrlToPath(copy.localUri);
   try {
@@ -57,6 +59,13 @@ async function readLocalCopy(uri: string, maxByteCount: number): Promise<PickRes
   } finally {
     // `keepLocalCopy` creates one directory for each call.
     await unlink(getParentDirectory(path));
+  }
+}
+
+/** Removes the copy of a picked file, which can be a whole backup, that a kill during `readLocalCopy` left behind. */
+export async function removeLocalCopies(): Promise<void> {
+  for (const {path} of await readDir(CachesDirectoryPath)) {
+    if (await exists(`${path}/${LOCAL_COPY_NAME}`)) await unlink(path);
   }
 }
 

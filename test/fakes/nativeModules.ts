@@ -33,6 +33,10 @@ export const fileModule = {
   getConstants: () => ({DocumentDirectoryPath: '/My App/Documents', CachesDirectoryPath: '/My App/Caches'}),
   mkdir: jest.fn(async (path: string) => void directories.add(path)),
   exists: async (path: string) => listTree(path).length > 0,
+  async readDir(path: string) {
+    const names = new Set(listTree(path).map(filePath => filePath.slice(path.length + 1).split('/')[0]));
+    return [...names].map(name => ({name, path: `${path}/${name}`}));
+  },
   stat: async (path: string) => ({size: atob(readFile(path)).length}),
   readFile: jest.fn(async (path: string) => readFile(path)),
   writeFile: jest.fn(async (path: string, content: string) => writeFile(path, content)),
