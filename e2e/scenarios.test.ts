@@ -22,12 +22,12 @@ describe('scenario', {concurrency: availableParallelism()}, () => {
       await enterScenario(app, scenario);
 
       await context.test('axe-core finds no violation in the light scheme', async () => {
-        assert.deepEqual(await findAccessibilityViolations(page, scenario.skippedAxeRuleIds), []);
+        assert.deepEqual(await findAccessibilityViolations(page), []);
       });
 
       await app.setColorScheme('dark');
       await context.test('axe-core finds no violation in the dark scheme', async () => {
-        assert.deepEqual(await findAccessibilityViolations(page, scenario.skippedAxeRuleIds), []);
+        assert.deepEqual(await findAccessibilityViolations(page), []);
       });
 
       await showOnDevice(app, scenario, DEVICES['small-phone']);

@@ -79,13 +79,13 @@ export const EXPORT_SCENARIOS: Scenario[] = [
     seed: seedCompetition,
     runSteps: pressButtons(FLIGHT_ROW, /finalized.*Summary/, 'Place, entry 1023'),
     positionContent: scrollToText(/^1023$/),
-    expectedText: 'Ranked by agreed score',
+    expectedText: 'Honorable mention',
   },
   {
     name: 'summary-40-entries',
     seed: seedLargeFlight,
     runSteps: pressButtons(FLIGHT_ROW, /finalized.*Summary/),
-    expectedText: 'Ranked by agreed score',
+    expectedText: 'Mini-BOS',
   },
   {
     name: 'summary-long-text',

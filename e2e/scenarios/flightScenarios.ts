@@ -10,9 +10,6 @@ import {
 import {failFileRemovals} from '../support/faults';
 import {FLIGHT_ROW, LONG_FLIGHT_ROW, pressButtons, scrollToEnd, type Scenario} from './scenario';
 
-/** A swipe moves part of the row's text off the screen, and this rule compares only the rest with the label. */
-const SWIPED_ROW_RULE_IDS = ['label-content-name-mismatch'];
-
 export const FLIGHT_SCENARIOS: Scenario[] = [
   {
     name: 'flights-empty',
@@ -38,7 +35,6 @@ export const FLIGHT_SCENARIOS: Scenario[] = [
     name: 'flights-swipe',
     seed: seedCompetition,
     positionContent: app => app.swipeLeft(FLIGHT_ROW),
-    skippedAxeRuleIds: SWIPED_ROW_RULE_IDS,
     expectedText: /^Delete$/,
   },
   {
@@ -115,7 +111,6 @@ export const FLIGHT_SCENARIOS: Scenario[] = [
     seed: seedCompetition,
     runSteps: pressButtons(FLIGHT_ROW),
     positionContent: app => app.swipeLeft(/^Entry 1023,/),
-    skippedAxeRuleIds: SWIPED_ROW_RULE_IDS,
     expectedText: '3 of 6 finalized',
   },
   {

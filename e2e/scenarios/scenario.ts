@@ -13,7 +13,6 @@ export interface Scenario extends LaunchOptions {
   /** Visible only once the state is reached. */
   expectedText: string | RegExp;
   expectedConsoleError?: RegExp;
-  skippedAxeRuleIds?: string[];
 }
 
 export function getLaunchOptions({seed, initScript = disableToastTimeout}: Scenario): LaunchOptions {
