@@ -49,6 +49,8 @@ export function FieldError({children}: {children: string}): ReactElement {
 interface SelectFieldProps extends FieldProps {
   label: string;
   value: string | null;
+  /** Replaces `value` in the accessible name, where `leading` shows text too. */
+  accessibleValue?: string;
   placeholder?: string;
   icon: IconName;
   leading?: ReactNode;
@@ -59,11 +61,11 @@ interface SelectFieldProps extends FieldProps {
 }
 
 export function SelectField(props: SelectFieldProps): ReactElement {
-  const {value, placeholder, icon, leading, isExpanded, onPress, children, ...fieldProps} = props;
+  const {value, accessibleValue, placeholder, icon, leading, isExpanded, onPress, children, ...fieldProps} = props;
   return (
     <Field {...fieldProps}>
       <Touchable
-        aria-label={`${props.label}: ${value ?? placeholder}`}
+        aria-label={`${props.label}: ${accessibleValue ?? value ?? placeholder}`}
         aria-expanded={isExpanded}
         onPress={() => onPress()}
         style={styles.select(!!props.error)}

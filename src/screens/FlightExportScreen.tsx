@@ -8,7 +8,7 @@ import {CheckRow} from '../components/CheckRow';
 import {FieldError} from '../components/Field';
 import {getRowEdges, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
 import {ProgressBar} from '../components/ProgressBar';
-import {Stack} from '../components/Stack';
+import {Row, Stack} from '../components/Stack';
 import {Heading, Text} from '../components/Text';
 import {formatCount, joinWords} from '../domain/text';
 import type {EntryModel} from '../stores/EntryModel';
@@ -58,12 +58,14 @@ const SheetRow = observer(function SheetRow({
       <RowContent>
         <EntryGlass entry={entry} height={30} />
         <Stack gap="none" isFlexible>
-          <Text variant="secondary">{fileName}</Text>
+          <Row justify="space-between" wraps>
+            <Text variant="secondary">{fileName}</Text>
+            <Badge {...STATE_BADGES[entry.state]} />
+          </Row>
           {warnings.map(warning => (
             <FieldError key={warning}>{warning}</FieldError>
           ))}
         </Stack>
-        <Badge {...STATE_BADGES[entry.state]} />
       </RowContent>
     </RowFrame>
   );

@@ -65,7 +65,7 @@ export const StylePickerScreen = observer(function StylePickerScreen({flight}: {
             {...edges}
             title={style.name}
             subtitle={describeStyle(style)}
-            accessibilityLabel={formatStyleLabel(style)}
+            accessibilityLabel={[formatStyleLabel(style), describeStyle(style)].filter(Boolean).join(', ')}
             leading={<StyleTile style={style} />}
             trailing={null}
             onPress={() => selectStyle(style)}

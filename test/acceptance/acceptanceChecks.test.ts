@@ -87,7 +87,7 @@ test('an adjusted Flavor score and an edited comment reach the total and the PDF
 
   await pressButtonRepeatedly('Decrease Flavor score', 5);
   await typeText('Flavor comment', 'Grapefruit pith lingers.');
-  expect(queryButton('Total 42 of 50, Excellent')).toBeOnTheScreen();
+  expect(queryButton(/^Total 42 \/ 50, Excellent,/)).toBeOnTheScreen();
   await pressButton('Mark reviewed');
   const {text} = await shareSheet(services);
 

@@ -113,7 +113,7 @@ describe('the flight form', () => {
     await typeText('Competition', 'Spring Open');
     await pressButton('Save flight');
 
-    expect(listEntryRows()).toEqual(['Entry 101, 21A American IPA, Reviewed, 47 points']);
+    expect(listEntryRows()).toEqual(['Entry 101, Reviewed, 21A American IPA, 47 points']);
   });
 
   test('deletes its flight and returns to Flights', async () => {
@@ -163,7 +163,7 @@ describe('Entry setup', () => {
   test('offers the style of the previous entry', async () => {
     await launchSetup([{styleId: '1A'}, {styleId: '15B'}]);
 
-    expect(queryButton('Style: Irish Stout')).toBeOnTheScreen();
+    expect(queryButton('Style: 15B Irish Stout')).toBeOnTheScreen();
     expect(queryText('Same as the previous entry.')).toBeOnTheScreen();
   });
 
@@ -173,7 +173,7 @@ describe('Entry setup', () => {
     await pressButton(/^Style: /);
     await typeText('Search styles', 'kolsch');
 
-    expect(queryButton('5B Kölsch')).toBeOnTheScreen();
+    expect(queryButton(/^5B Kölsch,/)).toBeOnTheScreen();
   });
 
   test('prints the bottle remarks that were ticked', async () => {
@@ -202,8 +202,8 @@ describe('Flight detail', () => {
     await launchFlight({entries: [REVIEWED, {styleId: '1A'}]});
 
     expect(listEntryRows()).toEqual([
-      'Entry 101, 21A American IPA, Reviewed, 47 points',
-      'Entry 102, 1A American Light Lager, Draft, no total yet',
+      'Entry 101, Reviewed, 21A American IPA, 47 points',
+      'Entry 102, Draft, 1A American Light Lager, no total yet',
     ]);
   });
 

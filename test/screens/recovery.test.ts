@@ -39,7 +39,7 @@ test.each([
   await openEntry();
 
   expect(queryText(expectedBanner)).toBeOnTheScreen();
-  expect(queryButton('Total 47 of 50, Outstanding')).toBeOnTheScreen();
+  expect(queryButton(/^Total 47 \/ 50, Outstanding,/)).toBeOnTheScreen();
 });
 
 describe('the recovery screen', () => {

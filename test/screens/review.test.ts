@@ -112,7 +112,7 @@ describe('Set total', () => {
     await pressButton('Set total');
     await pressButton('Set total to 25');
 
-    expect(queryButton('Total 25 of 50, Good')).toBeOnTheScreen();
+    expect(queryButton(/^Total 25 \/ 50, Good,/)).toBeOnTheScreen();
     expect(queryText(/usually places a beer in/)).toBeNull();
   });
 
@@ -121,18 +121,18 @@ describe('Set total', () => {
 
     await pressButton('Undo Set total');
 
-    expect(queryButton('Total 46 of 50, Outstanding')).toBeOnTheScreen();
+    expect(queryButton(/^Total 46 \/ 50, Outstanding,/)).toBeOnTheScreen();
     expect(queryButton('Undo Set total')).toBeNull();
   });
 
   test('accepts a total under 13 with a reminder', async () => {
     await launchEntry({...JUDGED, total: 14});
 
-    await pressButton(/^Total 14 of 50/);
+    await pressButton(/^Total 14 \/ 50/);
     await pressButtonRepeatedly('Decrease total', 2);
     await pressButton('Set total to 12');
 
-    expect(queryButton('Total 12 of 50, Problematic')).toBeOnTheScreen();
+    expect(queryButton(/^Total 12 \/ 50, Problematic,/)).toBeOnTheScreen();
     expect(queryText('By custom, 13 is the lowest score that a judge gives.')).toBeOnTheScreen();
   });
 });

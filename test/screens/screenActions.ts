@@ -107,7 +107,7 @@ export async function selectRatings(accuracy: number, technical: number, intangi
 export async function chooseStyle(styleLabel: string) {
   await pressButton(/^Style: /);
   await typeText('Search styles', styleLabel);
-  await pressButton(styleLabel);
+  await pressButton(new RegExp(`^${styleLabel},`));
 }
 
 export async function openFlight(name = 'Table 3') {

@@ -23,7 +23,7 @@ describe('a scale', () => {
     await selectOption('Hops', 'None');
 
     expect(queryButton('Hops: Low for style')).toBeOnTheScreen();
-    expect(queryRole('tab', 'Aroma, 11 of 12')).toBeOnTheScreen();
+    expect(queryRole('tab', 'Aroma, 11/12')).toBeOnTheScreen();
     expect(queryText(/hop.*\.$/i)).toBeOnTheScreen();
   });
 
@@ -42,7 +42,7 @@ describe('a scale', () => {
     await pressButton('Hops: Low for style');
     await selectOption('Hops appropriateness', 'Appropriate');
 
-    expect(queryRole('tab', 'Aroma, 12 of 12')).toBeOnTheScreen();
+    expect(queryRole('tab', 'Aroma, 12/12')).toBeOnTheScreen();
   });
 
   test('stays unanswered and reports the failure when the write throws', async () => {
@@ -105,7 +105,7 @@ describe('None of these', () => {
     await pressCheckbox('None of these');
 
     expect(queryButton(/^Diacetyl, high/)).toBeNull();
-    expect(queryRole('tab', 'Aroma, 12 of 12')).toBeOnTheScreen();
+    expect(queryRole('tab', 'Aroma, 12/12')).toBeOnTheScreen();
   });
 
   test('is withdrawn by a perceived fault', async () => {
@@ -168,7 +168,7 @@ test('a custom descriptor without a default is recorded only once it has a verdi
   expect(queryRole('tab', 'Aroma, no score yet')).toBeOnTheScreen();
 
   await selectOption('Yuzu appropriateness', 'Inappropriate');
-  expect(queryRole('tab', 'Aroma, 11 of 12')).toBeOnTheScreen();
+  expect(queryRole('tab', 'Aroma, 11/12')).toBeOnTheScreen();
 });
 
 test('the header jumps to any step', async () => {

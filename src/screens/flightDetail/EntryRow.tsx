@@ -16,8 +16,8 @@ export const EntryRow = observer(function EntryRow({entry, ...edges}: RowEdges &
   const {total} = entry;
   const accessibilityLabel = [
     `Entry ${entry.getField('entryNumber')}`,
-    entry.styleLabel,
     STATE_BADGES[entry.state].label,
+    entry.styleLabel,
     total === null ? 'no total yet' : formatCount(total, 'point'),
   ].join(', ');
 

@@ -54,7 +54,7 @@ export const FlightSummaryScreen = observer(function FlightSummaryScreen({flight
       ListHeaderComponent={<ListHeading>By agreed score, else your own. “=” is a tie.</ListHeading>}
       footer={
         <Stack gap="sm">
-          <Row gap="md">
+          <Row gap="md" wraps={fontScale > 1}>
             <View style={{width: FORMAT_CONTROL_WIDTH * fontScale}}>
               <Segments label="Export as" options={FORMAT_OPTIONS} selectedValue={format} onSelect={setFormat} />
             </View>

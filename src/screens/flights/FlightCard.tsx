@@ -58,7 +58,9 @@ export const FlightCard = observer(function FlightCard({flight}: {flight: Flight
                 <EntryGlass key={entry.id} entry={entry} height={33} />
               ))}
               {entries.length > MAX_GLASS_COUNT && (
-                <Text variant="label" color="textMuted">{`+${entries.length - MAX_GLASS_COUNT}`}</Text>
+                <Text variant="label" color="textMuted">
+                  …
+                </Text>
               )}
             </Row>
           )}

@@ -34,7 +34,9 @@ export const TotalSummary = observer(function TotalSummary({entry}: {entry: Entr
     <>
       <Touchable
         aria-label={
-          total === null ? `No total yet. ${caption}` : `Total ${total} of ${MAX_TOTAL}, ${getBand(total).label}`
+          total === null
+            ? `No total yet / ${MAX_TOTAL}. ${caption}`
+            : `Total ${total} / ${MAX_TOTAL}, ${getBand(total).label}, ${formatBandRange(getBand(total))}. ${caption}`
         }
         accessibilityHint="Opens Set total"
         onPress={openSetTotal}

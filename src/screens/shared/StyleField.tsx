@@ -14,6 +14,7 @@ export function StyleField({style, ...props}: StyleFieldProps): ReactElement {
     <SelectField
       {...props}
       value={style?.name ?? null}
+      accessibleValue={style && `${style.code} ${style.name}`}
       placeholder={`Choose a ${props.label.toLowerCase()}`}
       icon="chevronRight"
       leading={style && <StyleTile style={style} />}

@@ -34,7 +34,7 @@ const RatingCard = observer(function RatingCard({entry, ratingKey}: {entry: Entr
         selectedValue={rating ?? undefined}
         onSelect={selectRating}
       />
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <Text variant="secondary" color="textMuted">
           {lowest}
         </Text>

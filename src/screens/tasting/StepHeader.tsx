@@ -34,7 +34,7 @@ const StepTab = observer(function StepTab({entry, section, currentSection, onSel
   return (
     <Touchable
       role="tab"
-      aria-label={`${SECTION_LABELS[section]}, ${score === null ? 'no score yet' : `${score} of ${maxScore}`}`}
+      aria-label={`${SECTION_LABELS[section]}, ${score === null ? 'no score yet' : `${score}/${maxScore}`}`}
       aria-selected={isCurrent}
       onPress={() => onSelect(section)}
       style={styles.tab(fontScale)}
