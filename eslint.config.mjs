@@ -37,6 +37,7 @@ export default defineConfig(
   reactHooks.configs.flat.recommended,
   {
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true}],

@@ -21,7 +21,9 @@ const babelPlugin: Plugin = {
   enforce: 'pre',
   async transform(source, filename) {
     const plugins = /\.(js|tsx?)$/.test(filename) ? listBabelPlugins(filename) : [];
-    if (plugins.length === 0) return null;
+    if (plugins.length === 0) {
+      return null;
+    }
     const result = await transformAsync(source, {
       filename,
       cwd: PROJECT_DIRECTORY,

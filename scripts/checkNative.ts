@@ -24,13 +24,17 @@ function runCli(...cliArguments: string[]): string {
 
 function checkAutolinking(platform: Platform): void {
   const config: AutolinkingConfig = JSON.parse(runCli('config', '--platform', platform));
-  if (!config.project[platform]) throw new Error(`The React Native CLI found no ${platform} project.`);
+  if (!config.project[platform]) {
+    throw new Error(`The React Native CLI found no ${platform} project.`);
+  }
   // Every native library has an android/ directory; the name of its iOS directory varies.
   const nativePackages = Object.keys(packageJson.dependencies).filter(name =>
     existsSync(path.join('node_modules', name, 'android')),
   );
   const unlinkedPackages = nativePackages.filter(name => !config.dependencies[name]?.platforms[platform]);
-  if (unlinkedPackages.length > 0) throw new Error(`Not autolinked on ${platform}: ${unlinkedPackages.join(', ')}`);
+  if (unlinkedPackages.length > 0) {
+    throw new Error(`Not autolinked on ${platform}: ${unlinkedPackages.join(', ')}`);
+  }
   console.log(`${platform}: ${nativePackages.length} libraries autolinked`);
 }
 
@@ -43,7 +47,9 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
   const hermescPath = HERMESC_PATHS[process.platform];
-  if (!hermescPath) throw new Error(`hermes-compiler has no binary for platform "${process.platform}".`);
+  if (!hermescPath) {
+    throw new Error(`hermes-compiler has no binary for platform "${process.platform}".`);
+  }
   // The native builds also leave minification to the Hermes compiler.
   const bundleOptions = ['--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'];
   runCli('bundle', ...bundleOptions, '--bundle-output', bundlePath, '--assets-dest', outputDirectory);

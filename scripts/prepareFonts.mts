@@ -37,11 +37,11 @@ async function writeJson(fileName: string, value: unknown): Promise<void> {
   writeFileSync(filepath, await format(JSON.stringify(value), {...(await resolveConfig(filepath)), filepath}));
 }
 
-const regular = openArimo('400Regular');
-const bold = openArimo('700Bold');
+const regularFont = openArimo('400Regular');
+const boldFont = openArimo('700Bold');
 const codePoints = UNICODE_RANGES.flatMap(([first, last]) =>
   Array.from({length: last - first + 1}, (_, offset) => first + offset),
-).filter(codePoint => regular.hasGlyphForCodePoint(codePoint) && bold.hasGlyphForCodePoint(codePoint));
+).filter(codePoint => regularFont.hasGlyphForCodePoint(codePoint) && boldFont.hasGlyphForCodePoint(codePoint));
 
 function getWinAnsiGlyph(codePoint: number): {code: number; name: string} | null {
   const {WinAnsi} = Encodings;
@@ -85,7 +85,7 @@ await writeJson('metrics.json', {
       return winAnsiGlyph ? [[String.fromCodePoint(codePoint), winAnsiGlyph.code]] : [];
     }),
   ),
-  widths: {regular: listWidths(regular, FontNames.Helvetica), bold: listWidths(bold, FontNames.HelveticaBold)},
+  widths: {regular: listWidths(regularFont, FontNames.Helvetica), bold: listWidths(boldFont, FontNames.HelveticaBold)},
 });
-await writeJson('arimo.json', {regular: buildFontProgram(regular), bold: buildFontProgram(bold)});
+await writeJson('arimo.json', {regular: buildFontProgram(regularFont), bold: buildFontProgram(boldFont)});
 copyFileSync(resolve('@expo-google-fonts/arimo/LICENSE_FONT'), new URL('LICENSE', OUTPUT_DIRECTORY));

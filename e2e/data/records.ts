@@ -22,14 +22,18 @@ export function addFlight({flights}: Stores, fields: Partial<FlightFields> = {})
     coJudge: 'Sam Lee',
     ...fields,
   });
-  if (flight === null) throw new Error('addFlight returned null.');
+  if (flight === null) {
+    throw new Error('addFlight returned null.');
+  }
   return flight;
 }
 
 export function addEntry(flight: FlightModel, setup: Setup): EntryModel {
   const defaults = {baseStyleId: null, specialInfo: null, isBottleAcceptable: true, bottleNotes: null};
   const entry = flight.addEntries([{...defaults, ...setup}])?.[0];
-  if (entry === undefined) throw new Error(`addEntries refused entryNumber "${setup.entryNumber}".`);
+  if (entry === undefined) {
+    throw new Error(`addEntries refused entryNumber "${setup.entryNumber}".`);
+  }
   return entry;
 }
 
@@ -56,7 +60,7 @@ export function answerEntry(
 }
 
 /** Answers each mandatory descriptor with the middle of the style's range. */
-export function answerInStyle(entry: EntryModel): void {
+function answerInStyle(entry: EntryModel): void {
   const {style, descriptors} = entry.judgingContext;
   const values = [...descriptors.values()].flatMap(descriptor => {
     const range = style.expectations[descriptor.id];

@@ -78,8 +78,11 @@ export function seedLargeFlight(stores: Stores): void {
   const flight = seedEmptyFlight(stores);
   STYLES.slice(0, 40).forEach(({id: styleId}, index) => {
     const setup = {entryNumber: String(2001 + index), styleId};
-    if (index < 28) addReviewedEntry(flight, setup, 24 + ((index * 7) % 20));
-    else addEntry(flight, setup);
+    if (index < 28) {
+      addReviewedEntry(flight, setup, 24 + ((index * 7) % 20));
+    } else {
+      addEntry(flight, setup);
+    }
   });
 }
 

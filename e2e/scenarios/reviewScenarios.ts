@@ -10,6 +10,7 @@ import {
   LONG_FLIGHT_ROW,
   pressButtons,
   scrollToEnd,
+  scrollToHeading,
   type Scenario,
 } from './scenario';
 
@@ -34,7 +35,7 @@ export const REVIEW_SCENARIOS: Scenario[] = [
     name: 'review-notes',
     seed: seedAnsweredEntry,
     runSteps: pressButtons(CONTINUE_CARD),
-    positionContent: app => app.scrollToTop(app.getControl('heading', 'Flavor')),
+    positionContent: scrollToHeading('Flavor'),
     expectedText: 'Judging notes',
   },
   {
@@ -81,7 +82,7 @@ export const REVIEW_SCENARIOS: Scenario[] = [
       answerEntry(entry, {'aroma.diacetyl': 3});
     }),
     runSteps: pressButtons(CONTINUE_CARD),
-    positionContent: app => app.scrollToTop(app.getControl('heading', 'Aroma')),
+    positionContent: scrollToHeading('Aroma'),
     expectedText: 'The answers changed after you set this score.',
   },
   {

@@ -38,6 +38,10 @@ export function scrollToText(text: string | RegExp): Scenario['positionContent']
   return app => app.scrollToTop(app.getText(text));
 }
 
+export function scrollToHeading(name: string): Scenario['positionContent'] {
+  return app => app.scrollToTop(app.getControl('heading', name));
+}
+
 export function scrollToEnd(app: AppDriver): Promise<void> {
   return app.scrollToEnd();
 }

@@ -1,8 +1,8 @@
 import type {Locator, Page} from 'playwright-core';
 import type {Device} from './devices';
 
-/** A string matches the whole accessible name. */
-type Name = string | RegExp;
+/** A string matches a whole accessible name, or any part of a text. */
+type TextMatcher = string | RegExp;
 
 /** Longer than the 50 ms between two render batches of a FlatList. */
 const IDLE_INTERVAL_MS = 60;
@@ -42,21 +42,23 @@ export class AppDriver {
 
   constructor(readonly page: Page) {
     page.on('console', message => {
-      if (message.type() === 'error') this.consoleErrors.push(message.text());
+      if (message.type() === 'error') {
+        this.consoleErrors.push(message.text());
+      }
     });
   }
 
-  getControl(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
+  getControl(role: Parameters<Page['getByRole']>[0], name: TextMatcher): Locator {
     return this.page.getByRole(role, {name, exact: true});
   }
 
   /** The first visible element that contains `text`. */
-  getText(text: Name): Locator {
+  getText(text: TextMatcher): Locator {
     return this.page.getByText(text).filter({visible: true}).first();
   }
 
   /** Presses each button in order. */
-  async pressButtons(...names: Name[]): Promise<void> {
+  async pressButtons(...names: TextMatcher[]): Promise<void> {
     for (const name of names) {
       await this.getControl('button', name).click();
     }
@@ -66,7 +68,7 @@ export class AppDriver {
     await this.page.locator('dialog').getByRole('button', {name, exact: true}).click();
   }
 
-  async selectOption(groupName: string, name: Name): Promise<void> {
+  async selectOption(groupName: string, name: TextMatcher): Promise<void> {
     await this.getControl('radiogroup', groupName).getByRole('radio', {name, exact: true}).click();
   }
 
@@ -74,7 +76,7 @@ export class AppDriver {
     await this.getControl('tab', new RegExp(`^${sectionLabel},`)).click();
   }
 
-  async toggleCheckbox(name: Name): Promise<void> {
+  async toggleCheckbox(name: TextMatcher): Promise<void> {
     await this.getControl('checkbox', name).click();
   }
 
@@ -85,12 +87,12 @@ export class AppDriver {
   }
 
   /** Presses `buttonName`, and answers the file picker that it opens. */
-  async pickFile(buttonName: Name, content: string | Uint8Array): Promise<void> {
+  async pickFile(buttonName: TextMatcher, content: string | Uint8Array): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButtons(buttonName)]);
     await chooser.setFiles({name: 'picked.txt', mimeType: 'text/plain', buffer: Buffer.from(content)});
   }
 
-  async swipeLeft(rowName: Name): Promise<void> {
+  async swipeLeft(rowName: TextMatcher): Promise<void> {
     const row = this.getControl('button', rowName);
     await row.scrollIntoViewIfNeeded();
     const {x, y, width, height} = await getBounds(row);
@@ -158,6 +160,8 @@ export class AppDriver {
 
 export async function getBounds(locator: Locator): Promise<{x: number; y: number; width: number; height: number}> {
   const bounds = await locator.boundingBox();
-  if (bounds === null) throw new Error(`${locator} is not visible.`);
+  if (bounds === null) {
+    throw new Error(`${locator} is not visible.`);
+  }
   return bounds;
 }

@@ -19,7 +19,9 @@ async function runAxe(): Promise<string[]> {
     for (const {element, html, failureSummary} of nodes) {
       // Of a row that is partly scrolled or swiped away, this rule compares only the visible words with the label.
       const isFalsePositive = id === 'label-content-name-mismatch' && element && (await isPartlyHidden(element));
-      if (!isFalsePositive) lines.push([id, html, failureSummary].join(' | '));
+      if (!isFalsePositive) {
+        lines.push([id, html, failureSummary].join(' | '));
+      }
     }
   }
   return lines;
@@ -27,6 +29,8 @@ async function runAxe(): Promise<string[]> {
 
 /** Returns one line for each element of the visible screen that violates an axe-core rule. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
   return page.evaluate(runAxe);
 }

@@ -55,7 +55,7 @@ export async function judgeExampleBeer(app: AppDriver): Promise<void> {
 }
 
 /** Gives one answer in each section, from an entry's setup up to Mark reviewed. */
-export async function judgeBriefly(app: AppDriver): Promise<void> {
+export async function judgeWithMinimalAnswers(app: AppDriver): Promise<void> {
   await app.pressButtons('Next');
   await app.selectOption('Malt', 'Low');
   await app.pressButtons('Appearance');

@@ -19,14 +19,19 @@ export function findClippedContent(): string[] {
   ] as const;
 
   function isClipped(bounds: DOMRect, container: Element | null, axis: (typeof AXES)[number]): boolean {
-    if (container === null) return false;
+    if (container === null) {
+      return false;
+    }
     const style = getComputedStyle(container);
     const containerBounds = container.getBoundingClientRect();
     const hasEllipsis = style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
     const isSwiped = new DOMMatrix(style.transform).e !== 0;
-    if (isSwiped) return false;
-    if (hasEllipsis || style[axis.overflow] === 'auto')
+    if (isSwiped) {
+      return false;
+    }
+    if (hasEllipsis || style[axis.overflow] === 'auto') {
       return isClipped(containerBounds, container.parentElement, axis);
+    }
     const isOutside =
       bounds[axis.start] < containerBounds[axis.start] - TOLERANCE ||
       bounds[axis.end] > containerBounds[axis.end] + TOLERANCE;
@@ -61,12 +66,16 @@ export function findSplitWords(maxLength: number): string[] {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   for (let node = walker.nextNode(); node !== null; node = walker.nextNode()) {
-    if (node.parentElement?.closest('svg, textarea, [hidden]')) continue;
+    if (node.parentElement?.closest('svg, textarea, [hidden]')) {
+      continue;
+    }
     for (const {0: word, index} of (node.textContent ?? '').matchAll(/[\p{L}\d]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lineOffsets = new Set([...range.getClientRects()].map(({top}) => top));
-      if (word.length <= maxLength && lineOffsets.size > 1) splitWords.add(word);
+      if (word.length <= maxLength && lineOffsets.size > 1) {
+        splitWords.add(word);
+      }
     }
   }
   return [...splitWords];

@@ -65,7 +65,9 @@ async function clearOriginData(page: Page, url: string): Promise<void> {
 async function loadApp(page: Page, url: string, {seed, initScript}: LaunchOptions): Promise<() => Promise<void>> {
   await page.clock.setSystemTime(START_TIME);
   const scripts = [await page.addInitScript(initializePage, seed ? await buildStorage(seed) : [])];
-  if (initScript) scripts.push(await page.addInitScript(initScript));
+  if (initScript) {
+    scripts.push(await page.addInitScript(initScript));
+  }
   await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
   await page.getByRole('main').waitFor({timeout: LOAD_TIMEOUT_MS});
   return async () => {
@@ -124,7 +126,9 @@ export function setUpPreview(
     testContext.after(async () => {
       const [pageError] = await app.page.pageErrors();
       await releasePage();
-      if (pageError) throw pageError;
+      if (pageError) {
+        throw pageError;
+      }
     });
     return app;
   };

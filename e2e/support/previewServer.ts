@@ -8,9 +8,11 @@ export interface PreviewServer {
   close(): Promise<void>;
 }
 
-function describeServer(server: {resolvedUrls: {local: string[]} | null; close(): Promise<void>}): PreviewServer {
+function wrapViteServer(server: {resolvedUrls: {local: string[]} | null; close(): Promise<void>}): PreviewServer {
   const url = server.resolvedUrls?.local[0];
-  if (!url) throw new Error('The preview server has no local URL.');
+  if (!url) {
+    throw new Error('The preview server has no local URL.');
+  }
   return {url, close: () => server.close()};
 }
 
@@ -25,7 +27,7 @@ export async function buildBundle(outDir: string): Promise<void> {
 /** Serves the output of `buildBundle` on a free loopback port. */
 export async function serveBundle(outDir: string): Promise<PreviewServer> {
   const {preview} = await import('vite');
-  return describeServer(await preview({configFile: CONFIG_FILE, build: {outDir}, preview: {port: 0}}));
+  return wrapViteServer(await preview({configFile: CONFIG_FILE, build: {outDir}, preview: {port: 0}}));
 }
 
 /** Starts the server of `npm run dev` on a free loopback port. */
@@ -38,5 +40,5 @@ export async function startDevelopmentServer(): Promise<PreviewServer> {
     logLevel: 'warn',
     server: {port: 0, hmr: false, watch: null},
   });
-  return describeServer(await server.listen());
+  return wrapViteServer(await server.listen());
 }

@@ -19,7 +19,9 @@ export async function runSeed(seed: Seed): Promise<{stores: Stores; services: Fa
   const stores = createStores(services as FakeServices & Services);
   await seed(stores, services);
   const toast = stores.toasts.currentToast;
-  if (toast?.type === 'error') throw new Error(`The seed failed: ${toast.title}. ${toast.message}`);
+  if (toast?.type === 'error') {
+    throw new Error(`The seed failed: ${toast.title}. ${toast.message}`);
+  }
   return {stores, services};
 }
 

@@ -32,8 +32,12 @@ export const documents: DocumentService = {
   },
   async pickFile(maxByteCount) {
     const file = await chooseFile();
-    if (!file) return {status: 'cancelled'};
-    if (file.size > maxByteCount) return {status: 'tooLarge'};
+    if (!file) {
+      return {status: 'cancelled'};
+    }
+    if (file.size > maxByteCount) {
+      return {status: 'tooLarge'};
+    }
     return {status: 'picked', bytes: new Uint8Array(await file.arrayBuffer())};
   },
 };

@@ -9,7 +9,9 @@ function getUrl(path: string): string {
 
 export async function readFile({path, mimeType}: StoredFile): Promise<File> {
   const response = await caches.match(getUrl(path), {cacheName: CACHE_NAME});
-  if (!response) throw new Error(`No file exists at path "${path}".`);
+  if (!response) {
+    throw new Error(`No file exists at path "${path}".`);
+  }
   return new File([await response.blob()], path.slice(path.lastIndexOf('/') + 1), {type: mimeType});
 }
 

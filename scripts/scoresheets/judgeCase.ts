@@ -29,7 +29,7 @@ interface SectionReport {
   deductions: {descriptorId: string | null; points: number}[];
 }
 
-export interface CaseReport {
+interface CaseReport {
   sections: Record<Section, SectionReport>;
   total: number | null;
   band: string | null;

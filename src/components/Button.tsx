@@ -15,8 +15,6 @@ const VARIANTS = {
 
 interface ActionProps {
   label: string;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   icon?: IconName;
   trailingIcon?: IconName;
   isDisabled?: boolean;
@@ -31,13 +29,12 @@ interface ButtonProps extends ActionProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const {label, accessibilityLabel = label, icon, trailingIcon, variant = 'primary', isFlexible = false} = props;
-  const {isDisabled, isBusy, onPress} = props;
+  const {label, icon, trailingIcon, variant = 'primary', isFlexible = false, isDisabled, isBusy, onPress} = props;
   const {background, foreground, flexGrow} = VARIANTS[variant];
   const colors = useColors();
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
@@ -56,7 +53,12 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-export function LinkButton(props: ActionProps): ReactElement {
+interface LinkButtonProps extends ActionProps {
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+}
+
+export function LinkButton(props: LinkButtonProps): ReactElement {
   const {label, accessibilityLabel = label, icon, trailingIcon, isDisabled, onPress} = props;
   return (
     <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} style={styles.link}>

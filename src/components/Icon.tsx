@@ -14,7 +14,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
@@ -24,7 +23,6 @@ import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type {ReactElement} from 'react';
@@ -48,7 +46,6 @@ const ICONS = {
   copy: Copy,
   download: Download,
   eyeOff: EyeOff,
-  fileText: FileText,
   folderOpen: FolderOpen,
   info: Info,
   minus: Minus,
@@ -58,7 +55,6 @@ const ICONS = {
   share: Share,
   trash: Trash,
   triangleAlert: TriangleAlert,
-  undo2: Undo2,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
 };

@@ -68,6 +68,17 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 }
 
+/** The content above the first row of a list. */
+export function ListHeaderStack({
+  gap = 'md',
+  children,
+}: {
+  gap?: keyof typeof SPACING;
+  children: ReactNode;
+}): ReactElement {
+  return <View style={{gap: SPACING[gap], paddingBottom: SPACING.md}}>{children}</View>;
+}
+
 export function ListHeading({children}: {children: string}): ReactElement {
   return (
     <View style={styles.heading}>

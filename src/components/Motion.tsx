@@ -4,7 +4,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withSequence, withTiming} fr
 
 const DURATION_MS = 160;
 
-/** Swells briefly when `value` changes to anything but false. */
+/** Scales up briefly when `value` changes to anything but false. */
 export function Pulse({value, children}: {value: unknown; children: ReactNode}): ReactElement {
   const scale = useSharedValue(1);
   const previousValueRef = useRef(value);
@@ -21,7 +21,7 @@ export function Pulse({value, children}: {value: unknown; children: ReactNode}):
 }
 
 /** Fades and slides in when mounted. It takes a whole line of a wrapping row. */
-export function Reveal({children}: {children: ReactNode}): ReactElement {
+export function FadeIn({children}: {children: ReactNode}): ReactElement {
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -10,7 +10,7 @@ interface PagePreviewProps {
   page: Page;
   width: number;
   /** What a screen reader announces for the page. */
-  label?: string;
+  label: string;
 }
 
 function formatGray(grayLevel: number): string {
@@ -55,7 +55,7 @@ function renderCommand(command: DrawCommand, index: number): ReactElement {
 }
 
 /** Draws the commands that `writePdf` serializes, scaled to `width`. The paper is white in both themes. */
-export const PagePreview = memo(function PagePreview({page, width, label = 'Page preview'}: PagePreviewProps) {
+export const PagePreview = memo(function PagePreview({page, width, label}: PagePreviewProps) {
   return (
     <View accessible role="img" aria-label={label}>
       <Svg width={width} height={(width * page.height) / page.width} viewBox={`0 0 ${page.width} ${page.height}`}>

@@ -24,7 +24,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 export function Stepper({label, value, max, showsMax = true, isLarge = false, onChange}: StepperProps): ReactElement {
-  const changeBy = (step: number): void => {
+  const changeValue = (step: number): void => {
     const nextValue = value === null ? Math.ceil(max / 2) : value + step;
     if (nextValue >= 0 && nextValue <= max) {
       onChange(nextValue);
@@ -33,7 +33,7 @@ export function Stepper({label, value, max, showsMax = true, isLarge = false, on
 
   return (
     <Row gap={isLarge ? 'xl' : 'xs'}>
-      <IconButton label={`Decrease ${label}`} icon="minus" isDisabled={value === 0} onPress={() => changeBy(-1)} />
+      <IconButton label={`Decrease ${label}`} icon="minus" isDisabled={value === 0} onPress={() => changeValue(-1)} />
       <View
         accessible
         accessibilityRole="adjustable"
@@ -43,7 +43,7 @@ export function Stepper({label, value, max, showsMax = true, isLarge = false, on
         aria-valuenow={value ?? 0}
         aria-valuetext={value === null ? 'Not set' : `${value} of ${max}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) => changeBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        onAccessibilityAction={({nativeEvent}) => changeValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
         style={styles.value}
       >
         <Row gap="xs" align="baseline">
@@ -53,7 +53,7 @@ export function Stepper({label, value, max, showsMax = true, isLarge = false, on
           {showsMax && <Text variant={isLarge ? 'body' : 'secondary'} color="textMuted">{`/${max}`}</Text>}
         </Row>
       </View>
-      <IconButton label={`Increase ${label}`} icon="plus" isDisabled={value === max} onPress={() => changeBy(1)} />
+      <IconButton label={`Increase ${label}`} icon="plus" isDisabled={value === max} onPress={() => changeValue(1)} />
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import {ViewportContext} from './ViewportContext';
 
 const SELECTION_ALPHA_HEX = '40';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -20,7 +20,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField(props: TextFieldProps): ReactElement {
   const {label, isOptional, hint, error, leading, trailing, minLineCount = 1, ...inputProps} = props;
   const colors = useColors();
-  const {height: viewportHeight, revealView, setFieldFocus} = useContext(ViewportContext);
+  const {height: viewportHeight, scrollIntoView, setFieldFocus} = useContext(ViewportContext);
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,7 +39,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     isFocused && viewportHeight !== null ? Math.max(MIN_TOUCH_SIZE, viewportHeight - SPACING.xl) : undefined;
   const unfocusedBorderColor = error ? 'offStyle' : 'border';
   return (
-    <View ref={containerRef} collapsable={false} onLayout={() => isFocused && revealView(containerRef.current)}>
+    <View ref={containerRef} collapsable={false} onLayout={() => isFocused && scrollIntoView(containerRef.current)}>
       <Field label={label} isOptional={isOptional} hint={hint} error={error}>
         <View style={styles.frame(isFocused && !error ? 'accent' : unfocusedBorderColor, isFocused)}>
           {leading}

@@ -8,11 +8,11 @@ export interface Viewport {
   /** The focused field stays visible when the keyboard or a toast resizes the viewport. */
   setFieldFocus(field: View | null, isFocused: boolean): void;
   /** Scrolls the shortest distance that shows all of `view`. */
-  revealView(view: View | null): void;
+  scrollIntoView(view: View | null): void;
 }
 
 export const ViewportContext = createContext<Viewport>({
   height: null,
   setFieldFocus: () => undefined,
-  revealView: () => undefined,
+  scrollIntoView: () => undefined,
 });

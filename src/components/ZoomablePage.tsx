@@ -29,13 +29,13 @@ export function ZoomablePage({page, label}: {page: Page; label: string}): ReactE
   const fittedWidth =
     frame && Math.min(frame.width - padding, ((frame.height - padding - CONTROLS_HEIGHT) * page.width) / page.height);
   const maxZoom = Math.max(1, MAX_PAGE_WIDTH / (fittedWidth ?? MAX_PAGE_WIDTH));
-  const zoomBy = (factor: number): void => {
+  const multiplyZoom = (factor: number): void => {
     pinchScale.set(1);
     setZoom(clampToRange(zoom * factor, {min: 1, max: maxZoom}));
   };
   const pinchGesture = usePinchGesture({
     onUpdate: ({scale}) => pinchScale.set(scale),
-    onDeactivate: ({scale}) => scheduleOnRN(zoomBy, scale),
+    onDeactivate: ({scale}) => scheduleOnRN(multiplyZoom, scale),
   });
 
   return (
@@ -62,14 +62,14 @@ export function ZoomablePage({page, label}: {page: Page; label: string}): ReactE
             icon="zoomOut"
             isPlain
             isDisabled={zoom === 1}
-            onPress={() => zoomBy(1 / ZOOM_STEP)}
+            onPress={() => multiplyZoom(1 / ZOOM_STEP)}
           />
           <IconButton
             label="Zoom in"
             icon="zoomIn"
             isPlain
             isDisabled={zoom >= maxZoom}
-            onPress={() => zoomBy(ZOOM_STEP)}
+            onPress={() => multiplyZoom(ZOOM_STEP)}
           />
         </View>
       </View>

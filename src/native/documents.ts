@@ -18,7 +18,9 @@ function getExportUrl(path: string): string {
 /** Returns a rejection handler that resolves `result` for the error `code` and rethrows any other error. */
 function mapErrorCode<const Result>(code: string, result: Result): (error: unknown) => Result {
   return error => {
-    if (isErrorWithCode(error) && error.code === code) return result;
+    if (isErrorWithCode(error) && error.code === code) {
+      return result;
+    }
     throw error;
   };
 }
@@ -29,7 +31,9 @@ async function shareFile({path, mimeType}: StoredFile): Promise<DeliveryResult> 
   const url = isAndroid ? convertPathToUrl(await copyToShareCache(path)) : getExportUrl(path);
   // Without an `anchor` the library centers the iPad popover on the screen.
   const {success} = await Share.open({url, type: mimeType, failOnCancel: false});
-  if (success) return 'completed';
+  if (success) {
+    return 'completed';
+  }
   return isAndroid ? 'unconfirmed' : 'cancelled';
 }
 
@@ -50,11 +54,15 @@ async function viewFile({path, mimeType}: StoredFile): Promise<'opened'> {
 
 async function readLocalCopy(uri: string, maxByteCount: number): Promise<PickResult> {
   const [copy] = await keepLocalCopy({files: [{uri, fileName: LOCAL_COPY_NAME}], destination: 'cachesDirectory'});
-  if (copy.status === 'error') throw new Error(`Copying "${uri}" failed: ${copy.copyError}`);
+  if (copy.status === 'error') {
+    throw new Error(`Copying "${uri}" failed: ${copy.copyError}`);
+  }
   const path = convertUrlToPath(copy.localUri);
   try {
     // An Android document provider need not report a size to the picker.
-    if ((await stat(path)).size > maxByteCount) return {status: 'tooLarge'};
+    if ((await stat(path)).size > maxByteCount) {
+      return {status: 'tooLarge'};
+    }
     return {status: 'picked', bytes: toByteArray(await readFile(path, 'base64'))};
   } finally {
     // `keepLocalCopy` creates one directory for each call.
@@ -65,16 +73,24 @@ async function readLocalCopy(uri: string, maxByteCount: number): Promise<PickRes
 /** Removes the copy of a picked file, which can be a whole backup, that a kill during `readLocalCopy` left behind. */
 export async function removeLocalCopies(): Promise<void> {
   for (const {path} of await readDir(CachesDirectoryPath)) {
-    if (await exists(`${path}/${LOCAL_COPY_NAME}`)) await unlink(path);
+    if (await exists(`${path}/${LOCAL_COPY_NAME}`)) {
+      await unlink(path);
+    }
   }
 }
 
 async function pickFile(maxByteCount: number): Promise<PickResult> {
   const [pickedDocument] = await pick({mode: 'import'});
-  if (!pickedDocument) return {status: 'cancelled'};
-  if ((pickedDocument.size ?? 0) <= maxByteCount) return readLocalCopy(pickedDocument.uri, maxByteCount);
+  if (!pickedDocument) {
+    return {status: 'cancelled'};
+  }
+  if ((pickedDocument.size ?? 0) <= maxByteCount) {
+    return readLocalCopy(pickedDocument.uri, maxByteCount);
+  }
   // On iOS `uri` is a temporary copy; on Android it is the user's own file.
-  if (Platform.OS === 'ios') await unlink(convertUrlToPath(pickedDocument.uri));
+  if (Platform.OS === 'ios') {
+    await unlink(convertUrlToPath(pickedDocument.uri));
+  }
   return {status: 'tooLarge'};
 }
 

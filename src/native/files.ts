@@ -21,7 +21,9 @@ export const files: FileService = {
   async removePath(path) {
     for (const directory of [SHARE_CACHE_DIRECTORY, EXPORT_DIRECTORY]) {
       const absolutePath = resolvePath(directory, path);
-      if (await exists(absolutePath)) await unlink(absolutePath);
+      if (await exists(absolutePath)) {
+        await unlink(absolutePath);
+      }
     }
   },
 };

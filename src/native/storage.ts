@@ -17,7 +17,9 @@ export function createStorage(): KeyValueStorage {
     set: (key, value) => mmkv.set(key, value),
     remove(key) {
       // MMKV returns false both for a missing key and for a failed write.
-      if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`MMKV failed to remove key "${key}".`);
+      if (!mmkv.remove(key) && mmkv.contains(key)) {
+        throw new Error(`MMKV failed to remove key "${key}".`);
+      }
     },
     getAllKeys: () => mmkv.getAllKeys(),
     compact() {

@@ -26,7 +26,7 @@ let screenCount = 0;
 
 /** Tracks the open screens on every platform. Tabs are hidden above a root, so only the selected one has a stack. */
 export class NavigationModel {
-  /** The Welcome screen, or one screen a tab. */
+  /** The Welcome screen, or one screen for each tab. */
   roots: OpenScreen[] = [];
   /** The selected root, then the pushed screens and modals above it. */
   stack: OpenScreen[] = [];
@@ -37,12 +37,6 @@ export class NavigationModel {
     private readonly definitions: NavigationConfig['screens'],
     private readonly driver: NavigationDriver,
   ) {}
-
-  /** Calls `listener` after each change of `stack`. Returns the function that unsubscribes. */
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   setRoot(root: 'welcome' | 'tabs'): void {
     const routes: Route[] = root === 'tabs' ? TABS.map(tab => tab.route) : [{name: 'Welcome'}];
@@ -62,22 +56,30 @@ export class NavigationModel {
   /** Records a tab selection made by the user. An id that is not a root's is ignored. */
   handleRootSelected(screenId: string): void {
     const root = this.roots.find(screen => screen.id === screenId);
-    if (root && root !== this.stack[0] && this.stack.length === 1) this.setStack([root]);
+    if (root && root !== this.stack[0] && this.stack.length === 1) {
+      this.setStack([root]);
+    }
   }
 
   /** Records that the platform removed a screen, as after a back gesture. An id that is not open is ignored. */
   handleScreenRemoved(screenId: string): void {
     const index = this.stack.findIndex(screen => screen.id === screenId);
-    if (index > 0) this.setStack(this.stack.slice(0, index));
+    if (index > 0) {
+      this.setStack(this.stack.slice(0, index));
+    }
   }
 
   /** Closes the top screen if its close guard allows it. */
   async requestClose(screenId: string): Promise<void> {
     const screen = this.findActiveScreen(screenId);
-    if (!screen || this.isCloseGuardPending) return;
+    if (!screen || this.isCloseGuardPending) {
+      return;
+    }
     this.isCloseGuardPending = true;
     try {
-      if (!screen.closeGuard || (await screen.closeGuard())) screen.navigator.goBack();
+      if (!screen.closeGuard || (await screen.closeGuard())) {
+        screen.navigator.goBack();
+      }
     } finally {
       this.isCloseGuardPending = false;
     }
@@ -97,13 +99,19 @@ export class NavigationModel {
         isTabRoot: definition.presentation === 'tab',
         isActive,
         navigate: (...routes) => {
-          if (isActive()) routes.forEach(nextRoute => this.visitRoute(nextRoute));
+          if (isActive()) {
+            routes.forEach(nextRoute => this.visitRoute(nextRoute));
+          }
         },
         goBack: () => {
-          if (isActive()) this.closeScreensAbove(this.stack.length - 2);
+          if (isActive()) {
+            this.closeScreensAbove(this.stack.length - 2);
+          }
         },
         showTabs: () => {
-          if (isActive()) this.setRoot('tabs');
+          if (isActive()) {
+            this.setRoot('tabs');
+          }
         },
         subscribe: listener => this.subscribeToValue(isActive, listener),
         setTopBar: topBar => {
@@ -121,13 +129,17 @@ export class NavigationModel {
     return screen;
   }
 
+  /** Calls `listener` when a change of `stack` changes `getValue()`. Returns the function that unsubscribes. */
   private subscribeToValue(getValue: () => boolean, listener: () => void): () => void {
     let lastValue = getValue();
-    return this.subscribe(() => {
-      if (getValue() === lastValue) return;
-      lastValue = getValue();
-      listener();
-    });
+    const handleStackChange = (): void => {
+      if (getValue() !== lastValue) {
+        lastValue = getValue();
+        listener();
+      }
+    };
+    this.listeners.add(handleStackChange);
+    return () => this.listeners.delete(handleStackChange);
   }
 
   private visitRoute(route: Route): void {
@@ -151,7 +163,9 @@ export class NavigationModel {
   private closeScreensAbove(index: number): void {
     const target = this.stack[index];
     const closedScreens = this.stack.slice(index + 1);
-    if (!target || closedScreens.length === 0) return;
+    if (!target || closedScreens.length === 0) {
+      return;
+    }
     this.setStack(this.stack.slice(0, index + 1));
     this.driver.closeScreens(closedScreens, target);
   }

@@ -5,23 +5,18 @@ import {Field} from '../components/Field';
 import {Segments} from '../components/Segments';
 import {Text} from '../components/Text';
 import {TextField} from '../components/TextField';
-import {
-  buildDescriptorFormSchema,
-  type CustomDescriptor,
-  type CustomDescriptorFields,
-} from '../domain/customDescriptor';
+import {buildDescriptorFormSchema, type CustomDescriptorFields} from '../domain/customDescriptor';
 import {DESCRIPTOR_SECTIONS, SECTION_LABELS, type DescriptorSection} from '../domain/sections';
-import {formatCount} from '../domain/text';
-import {confirmDeletion} from './shared/deletions';
+import {useDescriptorDeletion} from './shared/deletionHooks';
 import {FooterActions} from './shared/FooterActions';
 import {useTopBar} from './shared/navigationHooks';
 import {Screen} from './shared/Screen';
-import {useNavigator, useServices, useStores} from './shared/ScreenContext';
+import {useNavigator, useStores} from './shared/ScreenContext';
 import {useForm} from './shared/useForm';
 
 const SECTION_OPTIONS = DESCRIPTOR_SECTIONS.map(section => ({value: section, label: SECTION_LABELS[section]}));
 
-const DEFAULT_OPTIONS = [
+const DEFAULT_VERDICT_OPTIONS = [
   {value: null, label: 'Ask each\ntime', accessibilityLabel: 'Ask each time'},
   {value: true, label: 'Appropriate'},
   {value: false, label: 'Inappropriate'},
@@ -38,8 +33,8 @@ export const DescriptorFormScreen = observer(function DescriptorFormScreen({
   section = 'aroma',
 }: DescriptorFormScreenProps) {
   const {descriptors, descriptorLibrary, toasts} = useStores();
-  const {dialogs} = useServices();
   const navigator = useNavigator();
+  const requestDeletion = useDescriptorDeletion();
   // Read once: saving or deleting changes the library while the modal is still closing.
   const [descriptor] = useState(() => descriptors.customDescriptors.find(({id}) => id === descriptorId));
   const [schema] = useState(() =>
@@ -49,24 +44,16 @@ export const DescriptorFormScreen = observer(function DescriptorFormScreen({
   useTopBar({title: descriptor ? 'Edit descriptor' : 'Add descriptor'});
 
   const saveDescriptor = (fields: CustomDescriptorFields): void => {
-    if (descriptor ? descriptorLibrary.updateDescriptor(descriptor, fields) : descriptors.addDescriptor(fields)) {
+    const isSaved = descriptor
+      ? descriptorLibrary.updateDescriptor(descriptor, fields)
+      : descriptors.addDescriptor(fields);
+    if (isSaved) {
       navigator.goBack();
       toasts.showSuccess(`Saved under ${SECTION_LABELS[fields.section]}`);
     }
   };
-  const deleteDescriptor = async (deletedDescriptor: CustomDescriptor): Promise<void> => {
-    const {name} = deletedDescriptor;
-    const usages = descriptorLibrary.findUsages(deletedDescriptor);
-    if (usages === null) {
-      return;
-    }
-    if (usages.length > 0) {
-      const usageLabel = formatCount(usages.length, 'entry', 'entries');
-      dialogs.showMessage(`“${name}” is in use`, `It is used in ${usageLabel}, so it cannot be deleted.`);
-    } else if (
-      (await confirmDeletion(dialogs, `Delete “${name}”?`, 'No entry uses it.')) &&
-      descriptorLibrary.deleteDescriptor(deletedDescriptor)
-    ) {
+  const deleteDescriptor = async (): Promise<void> => {
+    if (descriptor && (await requestDeletion(descriptor))) {
       navigator.goBack();
     }
   };
@@ -101,19 +88,12 @@ export const DescriptorFormScreen = observer(function DescriptorFormScreen({
       <Field label="By default" hint="An inappropriate descriptor costs points. You can overrule this for any beer.">
         <Segments
           label="By default"
-          options={DEFAULT_OPTIONS}
+          options={DEFAULT_VERDICT_OPTIONS}
           selectedValue={form.values.defaultAppropriate}
           onSelect={value => form.setValues({defaultAppropriate: value})}
         />
       </Field>
-      {descriptor && (
-        <Button
-          label="Delete descriptor"
-          icon="trash"
-          variant="destructive"
-          onPress={() => deleteDescriptor(descriptor)}
-        />
-      )}
+      {descriptor && <Button label="Delete descriptor" icon="trash" variant="destructive" onPress={deleteDescriptor} />}
     </Screen>
   );
 });

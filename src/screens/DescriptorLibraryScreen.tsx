@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
-import {ListHeading, ListRow} from '../components/ListRow';
+import {ListRow} from '../components/ListRow';
 import type {CustomDescriptor} from '../domain/customDescriptor';
 import {DESCRIPTOR_SECTIONS, SECTION_LABELS} from '../domain/sections';
 import {FooterActions} from './shared/FooterActions';
-import {buildGroupedRows} from './shared/groupedRows';
-import {ListScreen} from './shared/Screen';
+import {buildGroupedRows, GroupedListScreen} from './shared/GroupedListScreen';
 import {useNavigator, useStores} from './shared/ScreenContext';
 
 function describeDefault({defaultAppropriate}: CustomDescriptor): string {
@@ -24,21 +23,17 @@ export const DescriptorLibraryScreen = observer(function DescriptorLibraryScreen
   );
 
   return (
-    <ListScreen
-      data={buildGroupedRows(descriptors, ({section}) => SECTION_LABELS[section])}
-      keyExtractor={({item}) => item.id}
-      renderItem={({item: {item: descriptor, heading, ...edges}}) => (
-        <>
-          {heading !== null && <ListHeading>{heading}</ListHeading>}
-          <ListRow
-            {...edges}
-            title={descriptor.name}
-            subtitle={describeDefault(descriptor)}
-            onPress={() => navigator.navigate({name: 'DescriptorForm', descriptorId: descriptor.id})}
-          />
-        </>
+    <GroupedListScreen
+      rows={buildGroupedRows(descriptors, ({section}) => SECTION_LABELS[section])}
+      renderRow={(descriptor, edges) => (
+        <ListRow
+          {...edges}
+          title={descriptor.name}
+          subtitle={describeDefault(descriptor)}
+          onPress={() => navigator.navigate({name: 'DescriptorForm', descriptorId: descriptor.id})}
+        />
       )}
-      ListEmptyComponent={
+      emptyState={
         <EmptyState
           title="No descriptors of your own"
           message="Add one when the flavor map lacks a word you use. It is offered for every beer."

@@ -1,18 +1,16 @@
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
 import {IconButton} from '../components/Button';
-import {getRowEdges, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
+import {getRowEdges, ListHeaderStack, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
 import {Row} from '../components/Stack';
 import {Text} from '../components/Text';
 import type {EntryModel} from '../stores/EntryModel';
 import type {FlightModel} from '../stores/FlightModel';
-import {SPACING} from '../theme/tokens';
 import {EntryHeading} from './shared/EntryHeading';
 import {ListScreen} from './shared/Screen';
 
 const OrderRow = observer(function OrderRow({entry, ...edges}: RowEdges & {entry: EntryModel}) {
   const entryNumber = entry.getField('entryNumber');
-  const moveBy = (offset: number): boolean => entry.flight.moveEntry(entry, entry.entryIndex + offset);
+  const moveEntry = (offset: number): boolean => entry.flight.moveEntry(entry, entry.entryIndex + offset);
   return (
     <RowFrame {...edges}>
       <RowContent>
@@ -22,13 +20,13 @@ const OrderRow = observer(function OrderRow({entry, ...edges}: RowEdges & {entry
             label={`Move ${entryNumber} up`}
             icon="arrowUp"
             isDisabled={edges.isFirst}
-            onPress={() => moveBy(-1)}
+            onPress={() => moveEntry(-1)}
           />
           <IconButton
             label={`Move ${entryNumber} down`}
             icon="arrowDown"
             isDisabled={edges.isLast}
-            onPress={() => moveBy(1)}
+            onPress={() => moveEntry(1)}
           />
         </Row>
       </RowContent>
@@ -43,11 +41,11 @@ export const EntryOrderScreen = observer(function EntryOrderScreen({flight: {ent
       keyExtractor={({id}) => id}
       renderItem={({item, index}) => <OrderRow entry={item} {...getRowEdges(index, entries.length)} />}
       ListHeaderComponent={
-        <View style={{paddingBottom: SPACING.md}}>
+        <ListHeaderStack>
           <Text variant="secondary" color="textMuted">
             An entry’s position prints on its sheet, so an exported entry that moves needs exporting again.
           </Text>
-        </View>
+        </ListHeaderStack>
       }
     />
   );

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {ZoomablePage} from '../components/ZoomablePage';
 import type {EntryModel} from '../stores/EntryModel';
-import {DeliveryActions} from './shared/FooterActions';
+import {DeliveryActions} from './shared/DeliveryActions';
 import {useTopBar} from './shared/navigationHooks';
 import {useStores} from './shared/ScreenContext';
 import {ScreenFrame} from './shared/ScreenFrame';

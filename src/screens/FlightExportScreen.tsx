@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {Badge} from '../components/Badge';
 import {Banner} from '../components/Banner';
 import {Card} from '../components/Card';
 import {CheckRow} from '../components/CheckRow';
 import {FieldError} from '../components/Field';
-import {getRowEdges, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
+import {getRowEdges, ListHeaderStack, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
 import {ProgressBar} from '../components/ProgressBar';
 import {Row, Stack} from '../components/Stack';
 import {Heading, Text} from '../components/Text';
@@ -14,9 +13,8 @@ import {formatCount, joinWords} from '../domain/text';
 import type {EntryModel} from '../stores/EntryModel';
 import type {DeliveryMethod} from '../stores/FileDelivery';
 import type {FlightModel} from '../stores/FlightModel';
-import {SPACING} from '../theme/tokens';
 import {EntryGlass, STATE_BADGES} from './shared/entryDisplay';
-import {DeliveryActions} from './shared/FooterActions';
+import {DeliveryActions} from './shared/DeliveryActions';
 import {useTopBar} from './shared/navigationHooks';
 import {ListScreen} from './shared/Screen';
 import {useStores} from './shared/ScreenContext';
@@ -97,7 +95,7 @@ export const FlightExportScreen = observer(function FlightExportScreen({flight}:
         <SheetRow entry={item} fileName={fileNames.get(item.id) ?? ''} {...getRowEdges(index, entries.length)} />
       )}
       ListHeaderComponent={
-        <View style={{gap: SPACING.md, paddingBottom: SPACING.md}}>
+        <ListHeaderStack>
           <Card gap="xs">
             <Heading variant="title">{`${formatCount(entries.length, 'scoresheet')} and the summary`}</Heading>
             <Text variant="secondary" color="textMuted">
@@ -118,7 +116,7 @@ export const FlightExportScreen = observer(function FlightExportScreen({flight}:
           {draftNumbers.length > 0 && (
             <Banner icon="triangleAlert">{`Left out, still ${draftNumbers.length === 1 ? 'a draft' : 'drafts'}: ${joinWords(draftNumbers)}.`}</Banner>
           )}
-        </View>
+        </ListHeaderStack>
       }
       footer={
         <Stack>

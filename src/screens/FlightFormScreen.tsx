@@ -11,7 +11,7 @@ import {TextField} from '../components/TextField';
 import {formatLongDate, getLocalDate} from '../domain/calendarDate';
 import {FLIGHT_DEFAULTS, flightFormSchema, type FlightFields} from '../domain/flight';
 import type {FlightModel} from '../stores/FlightModel';
-import {confirmFlightDeletion} from './shared/deletions';
+import {useFlightDeletion} from './shared/deletionHooks';
 import {getFlightRoute} from './shared/entryRoutes';
 import {FooterActions} from './shared/FooterActions';
 import {useTopBar} from './shared/navigationHooks';
@@ -51,8 +51,9 @@ function DateField({date, onChange}: {date: string; onChange(date: string): void
 
 export const FlightFormScreen = observer(function FlightFormScreen({flight}: {flight?: FlightModel}) {
   const {flights, profile} = useStores();
-  const {dialogs, getCurrentTime} = useServices();
+  const {getCurrentTime} = useServices();
   const navigator = useNavigator();
+  const requestDeletion = useFlightDeletion();
   const form = useForm(flightFormSchema, () => {
     const date = getLocalDate(getCurrentTime());
     // Flights of one day usually belong to one competition.
@@ -80,7 +81,7 @@ export const FlightFormScreen = observer(function FlightFormScreen({flight}: {fl
     }
   };
   const deleteFlight = async (): Promise<void> => {
-    if (flight && (await confirmFlightDeletion(dialogs, flight)) && (await flights.deleteFlight(flight))) {
+    if (flight && (await requestDeletion(flight))) {
       navigator.navigate({name: 'Flights'});
     }
   };

@@ -5,7 +5,6 @@ import type {EntryModel} from '../stores/EntryModel';
 import type {FlightModel} from '../stores/FlightModel';
 import {DescriptorFormScreen} from './DescriptorFormScreen';
 import {DescriptorLibraryScreen} from './DescriptorLibraryScreen';
-import {DescriptorSearchScreen} from './DescriptorSearchScreen';
 import {EntryImportScreen} from './entryImport/EntryImportScreen';
 import {EntryOrderScreen} from './EntryOrderScreen';
 import {EntryDetailsScreen, EntrySetupScreen} from './entrySetup/EntrySetupScreen';
@@ -23,6 +22,7 @@ import {SetTotalScreen} from './SetTotalScreen';
 import {Screen} from './shared/Screen';
 import {useStores} from './shared/ScreenContext';
 import {StylePickerScreen} from './StylePickerScreen';
+import {DescriptorSearchScreen} from './tasting/DescriptorSearchScreen';
 import {TastingScreen} from './tasting/TastingScreen';
 
 /** Visible while the screens of a deleted flight or entry animate out. */

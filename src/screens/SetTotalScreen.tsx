@@ -15,9 +15,9 @@ import {MAX_SECTION_SCORES, MAX_TOTAL, SECTION_LABELS, SECTIONS} from '../domain
 import {CUSTOMARY_MIN_TOTAL, distributeTotal, setTotal} from '../domain/setTotal';
 import type {EntryModel} from '../stores/EntryModel';
 import {FooterActions} from './shared/FooterActions';
+import {LowTotalReminder} from './shared/LowTotalReminder';
 import {Screen} from './shared/Screen';
 import {useNavigator} from './shared/ScreenContext';
-import {LowTotalReminder} from './shared/TotalCard';
 
 const BAND_OPTIONS = BANDS.map(band => ({
   value: band,

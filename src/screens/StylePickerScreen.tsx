@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {EmptyState} from '../components/EmptyState';
-import {ListHeading, ListRow} from '../components/ListRow';
+import {ListRow} from '../components/ListRow';
 import {StyleTile} from '../components/StyleTile';
 import {SearchField} from '../components/TextField';
 import {formatStyleLabel, type Style} from '../domain/style';
@@ -9,9 +9,8 @@ import {STYLES} from '../guidelines/styleCatalog';
 import {searchStyles} from '../guidelines/styleSearch';
 import type {FlightModel} from '../stores/FlightModel';
 import type {StyleRequest} from '../stores/StyleSelection';
-import {buildGroupedRows, type GroupedRow} from './shared/groupedRows';
+import {buildGroupedRows, GroupedListScreen, type GroupedRow} from './shared/GroupedListScreen';
 import {useTopBar} from './shared/navigationHooks';
-import {ListScreen} from './shared/Screen';
 import {useNavigator, useStores} from './shared/ScreenContext';
 
 function describeStyle({vitalStatistics, acceptsBaseStyle}: Style): string {
@@ -54,25 +53,21 @@ export const StylePickerScreen = observer(function StylePickerScreen({flight}: {
   };
 
   return (
-    <ListScreen
+    <GroupedListScreen
       header={<SearchField label="Search styles" placeholder="Code or name" query={query} onChange={setQuery} />}
-      data={buildStyleRows(query, request, flight)}
-      keyExtractor={({item}) => item.id}
-      renderItem={({item: {item: style, heading, ...edges}}) => (
-        <>
-          {heading !== null && <ListHeading>{heading}</ListHeading>}
-          <ListRow
-            {...edges}
-            title={style.name}
-            subtitle={describeStyle(style)}
-            accessibilityLabel={[formatStyleLabel(style), describeStyle(style)].filter(Boolean).join(', ')}
-            leading={<StyleTile style={style} />}
-            trailing={null}
-            onPress={() => selectStyle(style)}
-          />
-        </>
+      rows={buildStyleRows(query, request, flight)}
+      renderRow={(style, edges) => (
+        <ListRow
+          {...edges}
+          title={style.name}
+          subtitle={describeStyle(style)}
+          accessibilityLabel={[formatStyleLabel(style), describeStyle(style)].filter(Boolean).join(', ')}
+          leading={<StyleTile style={style} />}
+          trailing={null}
+          onPress={() => selectStyle(style)}
+        />
       )}
-      ListEmptyComponent={
+      emptyState={
         <EmptyState title="No style matches" message="Try a code such as 21A, or part of a name such as stout." />
       }
     />

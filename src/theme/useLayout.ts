@@ -6,7 +6,7 @@ const MAX_NARROW_WIDTH = 360;
 
 export const CONTENT_WIDTHS = {single: 640, wide: 1180} as const;
 
-export interface Layout {
+interface Layout {
   /** Two columns fit at the current text size: a tablet, or a phone in landscape. */
   isWide: boolean;
   /** Horizontal padding of a screen and of a card. */

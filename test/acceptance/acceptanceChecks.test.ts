@@ -24,7 +24,7 @@ import {
 } from '../screens/screenActions';
 import {JUDGED, REVIEWED, seedFlight, seedProfile, seedServices} from '../seed';
 
-const BUTTERY_ANSWERS = {...JUDGED.answers, 'aroma.diacetyl': 2, 'flavor.diacetyl': 2};
+const DIACETYL_ANSWERS = {...JUDGED.answers, 'aroma.diacetyl': 2, 'flavor.diacetyl': 2};
 
 test('a fresh install opens the profile, and saving it shows "No flights yet"', async () => {
   await renderApp();
@@ -96,7 +96,7 @@ test('an adjusted Flavor score and an edited comment reach the total and the PDF
 });
 
 describe('identical answers in positions A and B', () => {
-  const buildFlight = position => ({position, entries: [{...JUDGED, answers: BUTTERY_ANSWERS}]});
+  const buildFlight = position => ({position, entries: [{...JUDGED, answers: DIACETYL_ANSWERS}]});
 
   async function readSentences(services) {
     await renderApp(services);
@@ -129,7 +129,7 @@ describe('identical answers in positions A and B', () => {
 });
 
 test('no judging note appears in the PDF', async () => {
-  const services = await launchEntry({...REVIEWED, answers: BUTTERY_ANSWERS, total: 28});
+  const services = await launchEntry({...REVIEWED, answers: DIACETYL_ANSWERS, total: 28});
   const notes = [/not in this style/, /possible hop creep/, /adjusted by judge/, /Judging notes/];
   notes.forEach(note => expect(getVisibleScreen().getAllByText(note)[0]).toBeOnTheScreen());
 

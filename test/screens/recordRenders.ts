@@ -7,17 +7,25 @@ let renderCounts: Record<string, number> | null = null;
 
 /** Returns null unless `fiber` is a screen or a part of one, which all receive a route or a model. */
 function describeFiber({type, memoizedProps: props}) {
-  if (typeof type !== 'function' || !(props.entry || props.flight || props.route)) return null;
+  if (typeof type !== 'function' || !(props.entry || props.flight || props.route)) {
+    return null;
+  }
   const subject = props.descriptor?.id ?? props.descriptors?.[0].id ?? props.ratingKey ?? props.section;
   return [type.displayName ?? type.name, subject].filter(Boolean).join(' ');
 }
 
 function countRenders(fiber) {
   const label = fiber.flags & PERFORMED_WORK ? describeFiber(fiber) : null;
-  if (label !== null) renderCounts[label] = (renderCounts[label] ?? 0) + 1;
+  if (label !== null) {
+    renderCounts[label] = (renderCounts[label] ?? 0) + 1;
+  }
   // A subtree that React skipped keeps its fibers, with the flags of an earlier commit.
-  if (fiber.child === fiber.alternate?.child) return;
-  for (let child = fiber.child; child !== null; child = child.sibling) countRenders(child);
+  if (fiber.child === fiber.alternate?.child) {
+    return;
+  }
+  for (let child = fiber.child; child !== null; child = child.sibling) {
+    countRenders(child);
+  }
 }
 
 globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {

@@ -17,7 +17,7 @@ import {
 } from './screenActions';
 
 const EDITED = {...JUDGED, comments: {aroma: 'My own words.'}};
-const BUTTERY = {...JUDGED, answers: {...JUDGED.answers, 'aroma.diacetyl': 2}};
+const WITH_DIACETYL = {...JUDGED, answers: {...JUDGED.answers, 'aroma.diacetyl': 2}};
 
 test('Mark reviewed is disabled while a section has no score', async () => {
   await launchEntry({answers: JUDGED.answers});
@@ -106,7 +106,7 @@ describe('a style change', () => {
 
 describe('Set total', () => {
   test('is offered above the guide band and opens on the middle of that band', async () => {
-    await launchEntry(BUTTERY);
+    await launchEntry(WITH_DIACETYL);
     expect(queryText(/^Moderate diacetyl usually places a beer in Good \(21–29\)/)).toBeOnTheScreen();
 
     await pressButton('Set total');
@@ -117,7 +117,7 @@ describe('Set total', () => {
   });
 
   test('is undone in one tap', async () => {
-    await launchEntry({...BUTTERY, total: 25});
+    await launchEntry({...WITH_DIACETYL, total: 25});
 
     await pressButton('Undo Set total');
 

@@ -70,7 +70,9 @@ export async function pressCheckbox(name: string | RegExp) {
 }
 
 export async function pressButtonRepeatedly(name: string, pressCount: number) {
-  for (let index = 0; index < pressCount; index++) await pressButton(name);
+  for (let index = 0; index < pressCount; index++) {
+    await pressButton(name);
+  }
 }
 
 /** Both presses arrive before any promise or navigation command settles. */

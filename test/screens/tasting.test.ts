@@ -200,15 +200,15 @@ test('Flights offers to continue the entry in progress at its step', async () =>
   expect(queryRole('tab', /^Mouthfeel,/)).toBeSelected();
 });
 
-test('only ticked advice is part of the Overall comment', async () => {
+test('only checked advice is part of the Overall comment', async () => {
   await launchEntry({...JUDGED, answers: {...JUDGED.answers, 'aroma.diacetyl': 2, 'flavor.oxidized': 1}});
   await pressButton('Edit answers, Overall');
   const checkboxes = getVisibleScreen().getAllByRole('checkbox');
-  const [tickedAdvice, untickedAdvice] = checkboxes.map(checkbox => within(checkbox).getByText(/./).props.children);
+  const [checkedAdvice, uncheckedAdvice] = checkboxes.map(checkbox => within(checkbox).getByText(/./).props.children);
 
-  await pressCheckbox(tickedAdvice);
+  await pressCheckbox(checkedAdvice);
   await pressButton('Finish');
 
-  expect(getField('Overall comment').props.value).toContain(tickedAdvice);
-  expect(getField('Overall comment').props.value).not.toContain(untickedAdvice);
+  expect(getField('Overall comment').props.value).toContain(checkedAdvice);
+  expect(getField('Overall comment').props.value).not.toContain(uncheckedAdvice);
 });

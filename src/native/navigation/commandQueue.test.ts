@@ -1,6 +1,6 @@
 import {COMMAND_TIMEOUT_MS, CommandQueue} from './commandQueue';
 
-const neverSettle = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -11,7 +11,7 @@ test.each([
 ])('CommandQueue, %i ms into a pending command, has run the next one %i times', async (elapsedMs, expectedCount) => {
   const queue = new CommandQueue();
   const nextCommand = jest.fn(async () => {});
-  queue.add(neverSettle);
+  queue.add(createPendingPromise);
   queue.add(nextCommand);
 
   await jest.advanceTimersByTimeAsync(elapsedMs);
@@ -34,7 +34,7 @@ test('CommandQueue runs the next command after a rejection', async () => {
 test('CommandQueue.clear drops a command that has not started', async () => {
   const queue = new CommandQueue();
   const nextCommand = jest.fn(async () => {});
-  queue.add(neverSettle);
+  queue.add(createPendingPromise);
   queue.add(nextCommand);
 
   queue.clear();

@@ -11,7 +11,9 @@ export class CommandQueue {
 
   add(command: () => Promise<unknown>): void {
     this.commands.push(command);
-    if (!this.isRunning) void this.runCommands();
+    if (!this.isRunning) {
+      void this.runCommands();
+    }
   }
 
   /** Drops the commands that have not started. */

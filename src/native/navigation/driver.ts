@@ -30,7 +30,9 @@ function createStackLayout(root: OpenScreen): Layout {
 
 function createRootLayout(roots: OpenScreen[]): Layout {
   const bareScreen = roots.find(root => root.definition.presentation === 'bare');
-  if (bareScreen) return createStackLayout(bareScreen);
+  if (bareScreen) {
+    return createStackLayout(bareScreen);
+  }
   return {bottomTabs: {id: TABS_LAYOUT_ID, children: roots.map(createStackLayout)}};
 }
 
@@ -57,8 +59,11 @@ export function createDriver(onOpenFailed: (screenId: string) => void): Navigati
     openScreen(screen, parent) {
       addTransition(async () => {
         try {
-          if (isModal(screen)) await Navigation.showModal(createStackLayout(screen));
-          else await Navigation.push(parent.id, createComponentLayout(screen));
+          if (isModal(screen)) {
+            await Navigation.showModal(createStackLayout(screen));
+          } else {
+            await Navigation.push(parent.id, createComponentLayout(screen));
+          }
         } catch (error) {
           onOpenFailed(screen.id);
           throw error;
@@ -67,10 +72,13 @@ export function createDriver(onOpenFailed: (screenId: string) => void): Navigati
     },
     closeScreens(closedScreens, target) {
       // Dismissing a modal also closes the screens that were pushed inside it.
-      for (const modal of closedScreens.filter(isModal).reverse())
+      for (const modal of closedScreens.filter(isModal).reverse()) {
         addTransition(() => Navigation.dismissModal(modal.id));
+      }
       // Unlike `pop`, `popTo` cannot remove a second screen when it coincides with a back gesture.
-      if (closedScreens[0] && !isModal(closedScreens[0])) addTransition(() => Navigation.popTo(target.id));
+      if (closedScreens[0] && !isModal(closedScreens[0])) {
+        addTransition(() => Navigation.popTo(target.id));
+      }
     },
     updateTopBar({id, topBar}, previousTopBar) {
       if (!haveSameContent(topBar, previousTopBar)) {

@@ -26,7 +26,7 @@ export function ImportRow({flightId, row, problem, onChange, onRemove, ...edges}
   const [wasOpened, setWasOpened] = useState(false);
   const style = row.styleId === null ? undefined : findStyle(row.styleId);
 
-  // Any edit keeps the row open, so that its field does not vanish on the keystroke that fixes the problem.
+  // Typing keeps the row open, so that its field does not unmount on the keystroke that fixes the problem.
   const changeRow = (changes: Partial<EntryListRow>): void => {
     setWasOpened(true);
     onChange(changes);

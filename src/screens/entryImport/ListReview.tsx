@@ -1,9 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {getRowEdges, ListHeading} from '../../components/ListRow';
+import {getRowEdges, ListHeaderStack, ListHeading} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {EntrySetup} from '../../domain/entry';
 import type {EntryListRow, SkippedLine} from '../../domain/entryList/parseEntryList';
@@ -13,7 +12,7 @@ import {MAX_ENTRIES_PER_FLIGHT} from '../../domain/limits';
 import {formatCount, joinWords} from '../../domain/text';
 import {STYLES} from '../../guidelines/styleCatalog';
 import type {FlightModel} from '../../stores/FlightModel';
-import {SPACING} from '../../theme/tokens';
+import {confirmDiscard} from '../shared/confirmations';
 import {FooterActions} from '../shared/FooterActions';
 import {ListScreen} from '../shared/Screen';
 import {useNavigator, useServices, useStores} from '../shared/ScreenContext';
@@ -87,16 +86,8 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
     }
   };
   const editList = async (): Promise<void> => {
-    const isConfirmed =
-      rows === initialRows ||
-      (await dialogs.requestConfirmation({
-        title: 'Discard your corrections?',
-        message: 'The list goes back to how it was before you changed its lines here.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
+    const message = 'The list goes back to how it was before you changed its lines here.';
+    if (rows === initialRows || (await confirmDiscard(dialogs, 'Discard your corrections?', message))) {
       onBack();
     }
   };
@@ -116,7 +107,7 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
         />
       )}
       ListHeaderComponent={
-        <View style={{gap: SPACING.sm, paddingBottom: SPACING.md}}>
+        <ListHeaderStack gap="sm">
           {problemLineNumbers.length > 0 ? (
             <Banner tone="offStyle" icon="triangleAlert">
               {`Fix or leave out ${problemLineNumbers.length === 1 ? 'line' : 'lines'} ${joinWords(problemLineNumbers)}.`}
@@ -135,7 +126,7 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
               icon="info"
             >{`${formatCount(skippedLines.length, 'line')} not read as an entry, shown at the end.`}</Banner>
           )}
-        </View>
+        </ListHeaderStack>
       }
       ListFooterComponent={skippedLines.length > 0 ? <SkippedLines skippedLines={skippedLines} /> : null}
       footer={

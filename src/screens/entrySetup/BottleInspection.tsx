@@ -8,7 +8,7 @@ import type {EntrySetup} from '../../domain/entry';
 import type {Form} from '../shared/useForm';
 import type {EntryFormValues} from './entryFormSchema';
 
-const USUAL_REMARKS = [
+const PRESET_REMARKS = [
   'Slightly low fill',
   'Low fill',
   'High fill',
@@ -35,7 +35,7 @@ export function BottleInspection({form}: {form: Form<EntryFormValues, EntrySetup
         onChange={isChecked => form.setValues({isBottleAcceptable: isChecked})}
       />
       <ChipRow>
-        {USUAL_REMARKS.map(remark => (
+        {PRESET_REMARKS.map(remark => (
           <ToggleChip
             key={remark}
             label={remark}

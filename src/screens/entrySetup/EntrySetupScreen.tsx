@@ -2,17 +2,16 @@ import {observer} from 'mobx-react-lite';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Button} from '../../components/Button';
 import type {EntrySetup} from '../../domain/entry';
-import {normalizeEntryNumber} from '../../domain/entryNumber';
 import type {EntryModel} from '../../stores/EntryModel';
 import type {FlightModel} from '../../stores/FlightModel';
-import {confirmEntryDeletion} from '../shared/deletions';
+import {useEntryDeletion} from '../shared/deletionHooks';
 import {getContinueRoutes, getFlightRoute} from '../shared/entryRoutes';
 import {FooterActions} from '../shared/FooterActions';
 import {Screen} from '../shared/Screen';
-import {useNavigator, useServices} from '../shared/ScreenContext';
+import {useNavigator} from '../shared/ScreenContext';
 import {useForm} from '../shared/useForm';
 import {EntryFields} from './EntryFields';
-import {buildEntryFormSchema, getInitialEntryValues} from './entryFormSchema';
+import {buildEntryFormSchema, findDuplicate, getInitialEntryValues} from './entryFormSchema';
 
 interface EntryFormScreenProps {
   flight: FlightModel;
@@ -27,29 +26,32 @@ const EntryFormScreen = observer(function EntryFormScreen({
   renderActions,
   onSaved,
 }: EntryFormScreenProps) {
-  const {dialogs} = useServices();
   const navigator = useNavigator();
+  const requestDeletion = useEntryDeletion();
   // After saving, the new entry would otherwise show as its own duplicate while the modal closes.
   const [otherEntries] = useState(() => flight.entries.filter(item => item !== entry));
-  const findDuplicate = (entryNumber: string): EntryModel | undefined =>
-    otherEntries.find(({record}) => normalizeEntryNumber(record.entryNumber) === normalizeEntryNumber(entryNumber));
-  const form = useForm(buildEntryFormSchema(findDuplicate), () => getInitialEntryValues(flight, entry));
+  const form = useForm(buildEntryFormSchema(otherEntries), () => getInitialEntryValues(flight, entry));
+  const duplicate = findDuplicate(otherEntries, form.values.entryNumber);
 
   const saveEntry = async (setup: EntrySetup): Promise<void> => {
-    const savedEntry = entry ? (await entry.updateSetup(setup)) && entry : flight.addEntries([setup])?.[0];
-    if (savedEntry) {
-      onSaved(savedEntry);
+    if (entry === undefined) {
+      const addedEntry = flight.addEntries([setup])?.[0];
+      if (addedEntry) {
+        onSaved(addedEntry);
+      }
+    } else if (await entry.updateSetup(setup)) {
+      onSaved(entry);
     }
   };
   const deleteEntry = async (): Promise<void> => {
-    if (entry && (await confirmEntryDeletion(dialogs, entry)) && (await flight.deleteEntry(entry))) {
+    if (entry && (await requestDeletion(entry))) {
       navigator.navigate(getFlightRoute(flight.id));
     }
   };
 
   return (
     <Screen footer={<FooterActions>{renderActions(() => form.submit(saveEntry))}</FooterActions>}>
-      <EntryFields flight={flight} form={form} duplicate={findDuplicate(form.values.entryNumber)} isNewEntry={!entry} />
+      <EntryFields flight={flight} form={form} duplicate={duplicate} isNewEntry={!entry} />
       {entry && <Button label="Delete entry" icon="trash" variant="destructive" onPress={deleteEntry} />}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {EntrySetup} from '../../domain/entry';
 import {describeDuplicate, findEntryNumberProblem, findSpecialInfoProblem} from '../../domain/entryFieldRules';
+import {normalizeEntryNumber} from '../../domain/entryNumber';
 import {buildOptionalTextSchema, convertEmptyToNull} from '../../domain/fieldSchemas';
 import {MAX_LENGTHS} from '../../domain/limits';
 import {findStyle} from '../../guidelines/styleCatalog';
@@ -14,10 +15,13 @@ export interface EntryFormValues extends Pick<EntrySetup, 'entryNumber' | 'baseS
   bottleNotes: string;
 }
 
-/** `findDuplicate` returns the other entry of the flight that has the given number. */
-export function buildEntryFormSchema(
-  findDuplicate: (entryNumber: string) => EntryModel | undefined,
-): z.ZodType<EntrySetup, EntryFormValues> {
+export function findDuplicate(otherEntries: readonly EntryModel[], entryNumber: string): EntryModel | undefined {
+  return otherEntries.find(
+    ({record}) => normalizeEntryNumber(record.entryNumber) === normalizeEntryNumber(entryNumber),
+  );
+}
+
+export function buildEntryFormSchema(otherEntries: readonly EntryModel[]): z.ZodType<EntrySetup, EntryFormValues> {
   return z
     .object({
       entryNumber: z.string().trim(),
@@ -29,7 +33,7 @@ export function buildEntryFormSchema(
     })
     .superRefine(({entryNumber, styleId, specialInfo}, context) => {
       const style = findStyle(styleId) ?? null;
-      const duplicate = findDuplicate(entryNumber);
+      const duplicate = findDuplicate(otherEntries, entryNumber);
       const problems = {
         entryNumber: duplicate ? describeDuplicate(duplicate.record.entryNumber) : findEntryNumberProblem(entryNumber),
         styleId: style === null ? 'Choose the style that the beer was entered as.' : null,

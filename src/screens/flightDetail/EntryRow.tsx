@@ -4,15 +4,15 @@ import {SwipeToDelete} from '../../components/SwipeToDelete';
 import {Text} from '../../components/Text';
 import {formatCount} from '../../domain/text';
 import type {EntryModel} from '../../stores/EntryModel';
-import {confirmEntryDeletion} from '../shared/deletions';
+import {useEntryDeletion} from '../shared/deletionHooks';
 import {STATE_BADGES} from '../shared/entryDisplay';
 import {EntryHeading} from '../shared/EntryHeading';
 import {getOpenRoutes} from '../shared/entryRoutes';
-import {useNavigator, useServices} from '../shared/ScreenContext';
+import {useNavigator} from '../shared/ScreenContext';
 
 export const EntryRow = observer(function EntryRow({entry, ...edges}: RowEdges & {entry: EntryModel}) {
-  const {dialogs} = useServices();
   const navigator = useNavigator();
+  const requestDeletion = useEntryDeletion();
   const {total} = entry;
   const accessibilityLabel = [
     `Entry ${entry.getField('entryNumber')}`,
@@ -21,18 +21,12 @@ export const EntryRow = observer(function EntryRow({entry, ...edges}: RowEdges &
     total === null ? 'no total yet' : formatCount(total, 'point'),
   ].join(', ');
 
-  const deleteEntry = async (): Promise<void> => {
-    if (await confirmEntryDeletion(dialogs, entry)) {
-      await entry.flight.deleteEntry(entry);
-    }
-  };
-
   return (
     <RowFrame {...edges}>
       <SwipeToDelete
         accessibilityLabel={accessibilityLabel}
         onPress={() => navigator.navigate(...getOpenRoutes(entry))}
-        onDelete={deleteEntry}
+        onDelete={() => requestDeletion(entry)}
       >
         <EntryHeading entry={entry} />
         <Text variant="score" color={total === null ? 'textMuted' : 'text'}>

@@ -17,11 +17,12 @@ import {ProgressCard} from './ProgressCard';
 
 export const FlightDetailScreen = observer(function FlightDetailScreen({flight}: {flight: FlightModel}) {
   const navigator = useNavigator();
+  const shortDate = useShortDate(flight.record.date);
   const {id: flightId, record, entries} = flight;
   const finalizedCount = flight.finalizedEntries.length;
   const isFull = flight.remainingCapacity === 0;
 
-  const openList = (): void => navigator.navigate({name: 'EntryImport', flightId});
+  const openImport = (): void => navigator.navigate({name: 'EntryImport', flightId});
   const reorderAction: TopBarAction = {
     icon: 'reorder',
     label: 'Reorder entries',
@@ -35,11 +36,7 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
 
   useTopBar({
     title: record.name,
-    subtitle: joinDetails([
-      useShortDate(record.date),
-      `Position ${record.position}`,
-      record.coJudge && `with ${record.coJudge}`,
-    ]),
+    subtitle: joinDetails([shortDate, `Position ${record.position}`, record.coJudge && `with ${record.coJudge}`]),
     actions: entries.length > 1 ? [reorderAction, editAction] : [editAction],
   });
 
@@ -47,7 +44,7 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
     <ListHeading>{`This flight is full: it holds up to ${MAX_ENTRIES_PER_FLIGHT} entries.`}</ListHeading>
   ) : (
     <Row justify="center">
-      <LinkButton label="Add from a list" icon="clipboardList" onPress={openList} />
+      <LinkButton label="Add from a list" icon="clipboardList" onPress={openImport} />
     </Row>
   );
 
@@ -64,7 +61,7 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
           message="Add each beer as it arrives, or the organizer’s whole list at once."
           glassCount={2}
         >
-          <Button label="Add from a list" icon="clipboardList" variant="secondary" onPress={openList} />
+          <Button label="Add from a list" icon="clipboardList" variant="secondary" onPress={openImport} />
         </EmptyState>
       }
       footer={

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
-import {RowContent, RowFrame, SINGLE_ROW} from '../../components/ListRow';
+import {ListHeaderStack, RowContent, RowFrame, SINGLE_ROW} from '../../components/ListRow';
 import {ProgressBar, type BarSegment} from '../../components/ProgressBar';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -12,7 +12,7 @@ import {useNavigator} from '../shared/ScreenContext';
 
 const STATE_COLORS = {exported: 'inStyle', reviewed: 'accent', draft: 'controlBackground'} as const;
 
-/** Above this count the bar has one segment a state, because one an entry would be too narrow to see. */
+/** Above this entry count the bar has one segment for each state, because one for each entry would be too narrow. */
 const MAX_SEGMENT_COUNT = 24;
 
 function buildSegments(states: readonly EntryState[]): BarSegment[] {
@@ -28,7 +28,7 @@ export const ProgressCard = observer(function ProgressCard({flight}: {flight: Fl
   const navigator = useNavigator();
   const {entries, finalizedEntries} = flight;
   return (
-    <View style={{paddingBottom: SPACING.md}}>
+    <ListHeaderStack>
       <RowFrame {...SINGLE_ROW}>
         <RowContent onPress={() => navigator.navigate({name: 'FlightSummary', flightId: flight.id})}>
           <View style={{flex: 1, gap: SPACING.md, paddingVertical: SPACING.xs}}>
@@ -45,6 +45,6 @@ export const ProgressCard = observer(function ProgressCard({flight}: {flight: Fl
           </View>
         </RowContent>
       </RowFrame>
-    </View>
+    </ListHeaderStack>
   );
 });

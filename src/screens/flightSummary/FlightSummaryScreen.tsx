@@ -10,7 +10,7 @@ import type {SummaryFormat} from '../../stores/ExportStore';
 import type {DeliveryMethod} from '../../stores/FileDelivery';
 import type {FlightModel} from '../../stores/FlightModel';
 import {useLayout} from '../../theme/useLayout';
-import {DeliveryActions} from '../shared/FooterActions';
+import {DeliveryActions} from '../shared/DeliveryActions';
 import {useTopBar} from '../shared/navigationHooks';
 import {ListScreen} from '../shared/Screen';
 import {useStores} from '../shared/ScreenContext';

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Chip, ToggleChip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {RowContent, RowFrame, type RowEdges} from '../../components/ListRow';
-import {Reveal} from '../../components/Motion';
+import {FadeIn} from '../../components/Motion';
 import {Segments} from '../../components/Segments';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -80,14 +80,14 @@ export const SummaryRow = observer(function SummaryRow({entry, rankLabel, score,
             </Row>
           )}
           {isAwardOpen && (
-            <Reveal>
+            <FadeIn>
               <Segments
                 label={`Place of entry ${entryNumber}`}
                 options={AWARD_OPTIONS}
                 selectedValue={awardRank ?? undefined}
                 onSelect={selectAward}
               />
-            </Reveal>
+            </FadeIn>
           )}
         </Stack>
       </RowContent>

@@ -9,38 +9,32 @@ import {Text} from '../../components/Text';
 import {formatCount, joinDetails} from '../../domain/text';
 import type {FlightModel} from '../../stores/FlightModel';
 import {SPACING} from '../../theme/tokens';
-import {confirmFlightDeletion} from '../shared/deletions';
+import {useFlightDeletion} from '../shared/deletionHooks';
 import {EntryGlass} from '../shared/entryDisplay';
 import {getFlightRoute} from '../shared/entryRoutes';
-import {useNavigator, useServices, useStores} from '../shared/ScreenContext';
+import {useNavigator} from '../shared/ScreenContext';
 import {useShortDate} from '../shared/useShortDate';
 
 const MAX_GLASS_COUNT = 16;
 
 export const FlightCard = observer(function FlightCard({flight}: {flight: FlightModel}) {
-  const {flights} = useStores();
-  const {dialogs} = useServices();
   const navigator = useNavigator();
+  const requestDeletion = useFlightDeletion();
+  const shortDate = useShortDate(flight.record.date);
   const {record, entries} = flight;
-  const details = joinDetails([record.competitionName, useShortDate(record.date)]);
+  const details = joinDetails([record.competitionName, shortDate]);
   const finalizedCount = flight.finalizedEntries.length;
   const isComplete = entries.length > 0 && finalizedCount === entries.length;
   const entryCountLabel = formatCount(entries.length, 'entry', 'entries');
   const finalizedLabel = `${finalizedCount} finalized`;
   const partialTone = finalizedCount > 0 ? 'accent' : 'neutral';
 
-  const deleteFlight = async (): Promise<void> => {
-    if (await confirmFlightDeletion(dialogs, flight)) {
-      await flights.deleteFlight(flight);
-    }
-  };
-
   return (
     <RowFrame {...SINGLE_ROW}>
       <SwipeToDelete
         accessibilityLabel={[record.name, details, entryCountLabel, finalizedLabel].join(', ')}
         onPress={() => navigator.navigate(getFlightRoute(flight.id))}
-        onDelete={deleteFlight}
+        onDelete={() => requestDeletion(flight)}
       >
         <View style={{flex: 1, gap: SPACING.sm, paddingVertical: SPACING.xs}}>
           <Row>

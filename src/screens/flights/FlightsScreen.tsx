@@ -10,7 +10,7 @@ import {useNavigator, useStores} from '../shared/ScreenContext';
 import {ContinueCard} from './ContinueCard';
 import {FlightCard} from './FlightCard';
 
-/** Each rendered card loads its flight's entries, so the first render stays at about one screenful. */
+/** Each rendered card loads its flight's entries, so the first render covers only about one viewport. */
 const INITIAL_ROW_COUNT = 4;
 
 export const FlightsScreen = observer(function FlightsScreen() {

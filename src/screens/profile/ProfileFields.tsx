@@ -4,7 +4,7 @@ import type {z} from 'zod';
 import {LinkButton} from '../../components/Button';
 import {Chip, ChipRow, ToggleChip} from '../../components/Chip';
 import {Field, SelectField} from '../../components/Field';
-import {Reveal} from '../../components/Motion';
+import {FadeIn} from '../../components/Motion';
 import {Stack} from '../../components/Stack';
 import {TextField} from '../../components/TextField';
 import {profileFormSchema, QUALIFICATIONS, RANKS, type Profile} from '../../domain/profile';
@@ -37,7 +37,7 @@ function RankField({form}: {form: ProfileForm}): ReactElement {
       }}
     >
       {isExpanded && (
-        <Reveal>
+        <FadeIn>
           <View role="radiogroup" aria-label="Rank">
             <ChipRow>
               {RANKS.map(rank => (
@@ -55,7 +55,7 @@ function RankField({form}: {form: ProfileForm}): ReactElement {
               ))}
             </ChipRow>
           </View>
-        </Reveal>
+        </FadeIn>
       )}
     </SelectField>
   );
@@ -68,7 +68,7 @@ function QualificationFields({form}: {form: ProfileForm}): ReactElement {
     return <LinkButton label="Add qualifications" icon="plus" onPress={() => setIsExpanded(true)} />;
   }
   return (
-    <Reveal>
+    <FadeIn>
       <Stack>
         <Field label="Qualifications" isOptional hint="They print beside your rank.">
           <ChipRow>
@@ -95,7 +95,7 @@ function QualificationFields({form}: {form: ProfileForm}): ReactElement {
           {...form.bindTextField('otherQualification')}
         />
       </Stack>
-    </Reveal>
+    </FadeIn>
   );
 }
 

@@ -6,6 +6,7 @@ import {Divider} from '../../components/Card';
 import {Glass} from '../../components/Glass';
 import {Row} from '../../components/Stack';
 import {Heading, Text} from '../../components/Text';
+import type {Profile} from '../../domain/profile';
 import {SPACING} from '../../theme/tokens';
 import {FooterActions} from '../shared/FooterActions';
 import {Screen} from '../shared/Screen';
@@ -14,13 +15,16 @@ import {ProfileFields, useProfileForm, type ProfileForm} from './ProfileFields';
 
 function SaveProfileButton({form, onSaved}: {form: ProfileForm; onSaved(): void}): ReactElement {
   const {profile} = useStores();
+
+  const saveProfile = (fields: Partial<Profile>): void => {
+    if (profile.updateProfile(fields)) {
+      onSaved();
+    }
+  };
+
   return (
     <FooterActions>
-      <Button
-        label="Save profile"
-        isFlexible
-        onPress={() => form.submit(fields => profile.updateProfile(fields) && onSaved())}
-      />
+      <Button label="Save profile" isFlexible onPress={() => form.submit(saveProfile)} />
     </FooterActions>
   );
 }

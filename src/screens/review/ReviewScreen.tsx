@@ -7,13 +7,14 @@ import type {EntryModel} from '../../stores/EntryModel';
 import {useLayout} from '../../theme/useLayout';
 import {STATE_BADGES} from '../shared/entryDisplay';
 import {EntryNotices} from '../shared/EntryNotices';
+import {buildEditEntryAction} from '../shared/entryRoutes';
 import {useTopBar} from '../shared/navigationHooks';
 import {Screen} from '../shared/Screen';
 import {useNavigator} from '../shared/ScreenContext';
-import {SheetWarnings} from '../shared/SheetWarnings';
 import {ConsensusCard} from './ConsensusCard';
 import {ReviewFooter} from './ReviewFooter';
 import {SectionCard} from './SectionCard';
+import {SheetWarnings} from './SheetWarnings';
 import {TotalSummary} from './TotalSummary';
 
 const LEFT_SECTIONS = SECTIONS.slice(0, 2);
@@ -25,13 +26,7 @@ const ReviewTopBar = observer(function ReviewTopBar({entry}: {entry: EntryModel}
   useTopBar({
     title: `Review ${entry.getField('entryNumber')}`,
     subtitle: joinDetails([entry.state === 'draft' ? null : STATE_BADGES[entry.state].label, entry.styleLabel]),
-    actions: [
-      {
-        icon: 'edit',
-        label: 'Edit entry',
-        onPress: () => navigator.navigate({name: 'EntryDetails', ...entry.routeParams}),
-      },
-    ],
+    actions: [buildEditEntryAction(navigator, entry)],
   });
   return null;
 });

@@ -33,7 +33,7 @@ export const SectionCard = observer(function SectionCard({entry, section}: {entr
       navigator.navigate({name: 'Tasting', ...entry.routeParams});
     }
   };
-  const confirmAndRegenerate = async (): Promise<void> => {
+  const requestRegeneration = async (): Promise<void> => {
     const isConfirmed =
       result.editedComment === null ||
       (await dialogs.requestConfirmation({
@@ -85,7 +85,7 @@ export const SectionCard = observer(function SectionCard({entry, section}: {entr
             label="Regenerate comment"
             accessibilityLabel={`Regenerate comment, ${label}`}
             icon="refreshCw"
-            onPress={confirmAndRegenerate}
+            onPress={requestRegeneration}
           />
           <LinkButton
             label="Edit answers"

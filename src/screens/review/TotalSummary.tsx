@@ -9,9 +9,10 @@ import {MAX_TOTAL, SECTION_LABELS} from '../../domain/sections';
 import {undoSetTotal} from '../../domain/setTotal';
 import {joinWords} from '../../domain/text';
 import type {EntryModel} from '../../stores/EntryModel';
+import {LowTotalReminder} from '../shared/LowTotalReminder';
 import {useNavigator} from '../shared/ScreenContext';
-import {LowTotalReminder, TotalCard} from '../shared/TotalCard';
 import {useSelector} from '../shared/useSelector';
+import {TotalCard} from './TotalCard';
 
 function selectGuideBand(entry: EntryModel): GuideBand | null {
   return computeGuideBand(entry.evaluation);

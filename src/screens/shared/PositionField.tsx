@@ -3,7 +3,7 @@ import {Field} from '../../components/Field';
 import {Segments} from '../../components/Segments';
 import {TABLE_POSITIONS, type TablePosition} from '../../domain/position';
 
-const OPTIONS = TABLE_POSITIONS.map(position => ({value: position, label: `Position ${position}`}));
+const POSITION_OPTIONS = TABLE_POSITIONS.map(position => ({value: position, label: `Position ${position}`}));
 
 interface PositionFieldProps {
   label: string;
@@ -14,7 +14,7 @@ interface PositionFieldProps {
 export function PositionField({label, position, onChange}: PositionFieldProps): ReactElement {
   return (
     <Field label={label} hint="Judges at one table pick different positions, so their comments read differently.">
-      <Segments label={label} options={OPTIONS} selectedValue={position} onSelect={onChange} />
+      <Segments label={label} options={POSITION_OPTIONS} selectedValue={position} onSelect={onChange} />
     </Field>
   );
 }

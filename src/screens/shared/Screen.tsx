@@ -44,7 +44,7 @@ export function Screen({scrollKey, children, ...frameProps}: ScreenProps): React
   );
 }
 
-type ListScreenProps<Item> = ScreenFrameProps & FlatListProps<Item>;
+type ListScreenProps<Item> = Omit<ScreenFrameProps, 'hasTopBar'> & FlatListProps<Item>;
 
 /** A screen whose content is a virtualized list, and which keeps the focused field of a row visible. */
 export function ListScreen<Item>({width, header, footer, ...listProps}: ListScreenProps<Item>): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {SelectField, type FieldProps} from '../../components/Field';
 import {StyleTile} from '../../components/StyleTile';
-import type {Style} from '../../domain/style';
+import {formatStyleLabel, type Style} from '../../domain/style';
 
 interface StyleFieldProps extends FieldProps {
   label: string;
@@ -14,7 +14,7 @@ export function StyleField({style, ...props}: StyleFieldProps): ReactElement {
     <SelectField
       {...props}
       value={style?.name ?? null}
-      accessibleValue={style && `${style.code} ${style.name}`}
+      accessibleValue={style && formatStyleLabel(style)}
       placeholder={`Choose a ${props.label.toLowerCase()}`}
       icon="chevronRight"
       leading={style && <StyleTile style={style} />}

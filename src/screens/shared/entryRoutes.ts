@@ -1,3 +1,4 @@
+import type {ScreenNavigator, TopBarAction} from '../../services';
 import type {EntryModel} from '../../stores/EntryModel';
 import type {Route} from '../routes';
 
@@ -17,4 +18,12 @@ export function getOpenRoutes(entry: EntryModel): Route[] {
   return isUntouched
     ? [getFlightRoute(entry.flight.id), {name: 'EntrySetup', ...entry.routeParams}]
     : getContinueRoutes(entry);
+}
+
+export function buildEditEntryAction(navigator: ScreenNavigator, entry: EntryModel): TopBarAction {
+  return {
+    icon: 'edit',
+    label: 'Edit entry',
+    onPress: () => navigator.navigate({name: 'EntryDetails', ...entry.routeParams}),
+  };
 }

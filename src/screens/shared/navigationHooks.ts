@@ -1,5 +1,6 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import type {TopBar} from '../../services';
+import {confirmDiscard} from './confirmations';
 import {useNavigator, useServices} from './ScreenContext';
 
 export function useIsActive(): boolean {
@@ -19,14 +20,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const {dialogs} = useServices();
 
   useEffect(() => {
-    const confirmDiscard = (): Promise<boolean> =>
-      dialogs.requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      });
-    setCloseGuard(hasUnsavedChanges ? confirmDiscard : null);
+    const confirmClose = (): Promise<boolean> =>
+      confirmDiscard(dialogs, 'Discard changes?', 'What you entered here has not been saved.');
+    setCloseGuard(hasUnsavedChanges ? confirmClose : null);
   }, [dialogs, hasUnsavedChanges, setCloseGuard]);
 }

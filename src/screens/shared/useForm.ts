@@ -33,7 +33,7 @@ export function useForm<Values extends object, Output>(
   const result = schema.safeParse(values);
   const findIssue = (key: PropertyKey): string | undefined =>
     result.error?.issues.find(({path}) => path[0] === key)?.message;
-  const getError = (key: keyof Values): string | null => (wasSubmitted && findIssue(key)) || null;
+  const getError = (key: keyof Values): string | null => (wasSubmitted ? (findIssue(key) ?? null) : null);
   const setValues = (changes: Partial<Values>): void => setAllValues(current => ({...current, ...changes}));
 
   return {
@@ -58,7 +58,10 @@ export function useForm<Values extends object, Output>(
         return;
       }
       setWasSubmitted(true);
-      [...inputsByKey].find(([key]) => findIssue(key) !== undefined)?.[1]?.focus();
+      const firstInvalidKey = [...inputsByKey.keys()].find(key => findIssue(key) !== undefined);
+      if (firstInvalidKey !== undefined) {
+        inputsByKey.get(firstInvalidKey)?.focus();
+      }
       // iOS has no live regions, and a field that is not a text input cannot take the focus.
       AccessibilityInfo.announceForAccessibility(result.error.issues[0]?.message ?? '');
     },

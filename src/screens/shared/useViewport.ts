@@ -28,7 +28,7 @@ export function useViewport(getScrollView: () => ScrollView | null): ViewportCon
     scrollOffsetRef.current = 0;
     getScrollView()?.scrollTo({y: 0, animated: false});
   }, [getScrollView]);
-  const revealView = useCallback(
+  const scrollIntoView = useCallback(
     (view: View | null) => {
       if (view === null || !height) {
         return;
@@ -44,13 +44,17 @@ export function useViewport(getScrollView: () => ScrollView | null): ViewportCon
     },
     [getScrollView, height],
   );
-  const setFieldFocus = useCallback<Viewport['setFieldFocus']>(
-    (field, isFocused) => setFocusedField(current => (isFocused ? field : current === field ? null : current)),
-    [],
-  );
-  const viewport = useMemo(() => ({height, revealView, setFieldFocus}), [height, revealView, setFieldFocus]);
+  const setFieldFocus = useCallback<Viewport['setFieldFocus']>((field, isFocused) => {
+    if (isFocused) {
+      setFocusedField(field);
+    } else {
+      // Another field may already have the focus.
+      setFocusedField(current => (current === field ? null : current));
+    }
+  }, []);
+  const viewport = useMemo(() => ({height, scrollIntoView, setFieldFocus}), [height, scrollIntoView, setFieldFocus]);
 
-  useEffect(() => revealView(focusedField), [focusedField, revealView]);
+  useEffect(() => scrollIntoView(focusedField), [focusedField, scrollIntoView]);
 
   return {
     viewport,

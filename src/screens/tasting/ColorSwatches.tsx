@@ -19,7 +19,7 @@ interface ColorSwatchesProps {
   onSelect(value: number): void;
 }
 
-/** Below this window width, six 44 pt swatches leave no room for the glass. */
+/** Below this window width, six 44 pt swatches leave no space for the glass. */
 const MIN_WIDTH_FOR_GLASS = 385;
 
 export function ColorSwatches({entry, options, selectedValue, onSelect}: ColorSwatchesProps): ReactElement {

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native-unistyles';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
-import {Reveal} from '../../components/Motion';
+import {FadeIn} from '../../components/Motion';
 import {TONES, type Tone} from '../../components/tones';
 import {ViewportContext} from '../../components/ViewportContext';
 import {suggestIntensity} from '../../domain/answerEdits';
@@ -35,6 +35,20 @@ interface DescriptorChipProps {
   descriptor: Descriptor;
   isOpen: boolean;
   onOpenChange(descriptorId: string | null): void;
+}
+
+function OpenScale({entry, descriptor}: Pick<DescriptorChipProps, 'entry' | 'descriptor'>): ReactElement {
+  const {scrollIntoView} = useContext(ViewportContext);
+  const viewRef = useRef<View>(null);
+  return (
+    <FadeIn>
+      <View ref={viewRef} onLayout={() => scrollIntoView(viewRef.current)} style={{paddingVertical: SPACING.xs}}>
+        <Card color="background" isNested>
+          <DescriptorScale entry={entry} descriptor={descriptor} isDetailed />
+        </Card>
+      </View>
+    </FadeIn>
+  );
 }
 
 /** One tap selects the chip at a suggested intensity. Where there is none, or it is selected, the tap opens its scale. */
@@ -81,20 +95,6 @@ export const DescriptorChip = observer(function DescriptorChip({
     </>
   );
 });
-
-function OpenScale({entry, descriptor}: Pick<DescriptorChipProps, 'entry' | 'descriptor'>): ReactElement {
-  const {revealView} = useContext(ViewportContext);
-  const viewRef = useRef<View>(null);
-  return (
-    <Reveal>
-      <View ref={viewRef} onLayout={() => revealView(viewRef.current)} style={{paddingVertical: SPACING.xs}}>
-        <Card color="background" isNested>
-          <DescriptorScale entry={entry} descriptor={descriptor} isDetailed />
-        </Card>
-      </View>
-    </Reveal>
-  );
-}
 
 const styles = StyleSheet.create(({colors}) => ({
   bars: {flexDirection: 'row', alignItems: 'flex-end', gap: 1.5},

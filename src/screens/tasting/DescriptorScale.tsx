@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {FieldError} from '../../components/Field';
-import {Reveal} from '../../components/Motion';
+import {FadeIn} from '../../components/Motion';
 import {Segments, type SegmentOption} from '../../components/Segments';
 import {Row} from '../../components/Stack';
 import {Heading, Text} from '../../components/Text';
@@ -45,7 +45,7 @@ function buildScaleOptions(descriptor: Descriptor, style: StyleProfile): Segment
 interface DescriptorScaleProps {
   entry: EntryModel;
   descriptor: Descriptor;
-  /** Shows the everyday reference and keeps the appropriateness toggle open. */
+  /** Shows `descriptor.reference` and keeps the appropriateness toggle open. */
   isDetailed?: boolean;
 }
 
@@ -68,6 +68,7 @@ export const DescriptorScale = observer(function DescriptorScale({
   const badge = answer && isScored ? getVerdictBadge(assessAnswer(descriptor, answer, style)) : null;
   const options = buildScaleOptions(descriptor, style);
   const isColor = descriptor.scaleId === 'color';
+  const colorLabel = isColor && value !== undefined ? options[value]?.accessibilityLabel : undefined;
 
   const changeAnswer = (nextValue: number | undefined, nextAppropriate: boolean | null): void => {
     const isComplete = nextValue !== undefined && (nextAppropriate !== null || !needsVerdict);
@@ -85,9 +86,7 @@ export const DescriptorScale = observer(function DescriptorScale({
     <View ref={containerRef} collapsable={false} style={{gap: SPACING.sm}}>
       <Row justify="space-between" wraps>
         <View style={{maxWidth: '100%'}}>
-          <Heading>
-            {joinDetails([descriptor.name, (isColor && options[value ?? -1]?.accessibilityLabel) || null])}
-          </Heading>
+          <Heading>{joinDetails([descriptor.name, colorLabel ?? null])}</Heading>
           {isDetailed && descriptor.reference !== '' && (
             <Text variant="secondary" color="textMuted">
               {capitalizeText(descriptor.reference)}
@@ -118,14 +117,14 @@ export const DescriptorScale = observer(function DescriptorScale({
         />
       )}
       {isScored && (isDetailed || (isToggleOpen && badge !== null)) && (
-        <Reveal>
+        <FadeIn>
           <Segments<boolean | null>
             label={`${descriptor.name} appropriateness`}
             options={needsVerdict ? VERDICT_OPTIONS : [AUTO_OPTION, ...VERDICT_OPTIONS]}
             selectedValue={appropriate}
             onSelect={selectedVerdict => changeAnswer(value, selectedVerdict)}
           />
-        </Reveal>
+        </FadeIn>
       )}
       {answer === undefined && value !== undefined && (
         <FieldError>Pick Appropriate or Inappropriate to record this.</FieldError>

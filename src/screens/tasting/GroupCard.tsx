@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {ToggleChip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {RowContent, RowFrame, type RowEdges} from '../../components/ListRow';
-import {Reveal} from '../../components/Motion';
+import {FadeIn} from '../../components/Motion';
 import {Heading, Text} from '../../components/Text';
 import {setFaultFree} from '../../domain/answerEdits';
 import type {DescriptorSection} from '../../domain/sections';
@@ -73,7 +73,7 @@ export function CollapsibleGroup({entry, group, ...edges}: Omit<GroupProps, 'sec
         </Text>
         <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color="textMuted" />
       </RowContent>
-      <Reveal key={String(isExpanded)}>
+      <FadeIn key={String(isExpanded)}>
         <View
           style={{marginTop: -SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm}}
           pointerEvents="box-none"
@@ -85,7 +85,7 @@ export function CollapsibleGroup({entry, group, ...edges}: Omit<GroupProps, 'sec
             groupLabel={null}
           />
         </View>
-      </Reveal>
+      </FadeIn>
     </RowFrame>
   );
 }

@@ -24,7 +24,7 @@ export const GroupChips = observer(function GroupChips({
 }: GroupChipsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
-  // A single hidden chip takes no more room than the More chip itself.
+  // A single hidden chip takes no more space than the More chip itself.
   const hasMore = groupLabel !== null && descriptors.length > initialCount + 1;
   const visibleCount = groupLabel === null || (hasMore && !isExpanded) ? initialCount : descriptors.length;
   const visibleDescriptors = descriptors.filter(

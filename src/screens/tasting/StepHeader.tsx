@@ -30,7 +30,7 @@ const StepTab = observer(function StepTab({entry, section, currentSection, onSel
     color: isCurrent ? 'text' : 'textMuted',
     align: 'center',
   } as const;
-  const restingColor = score === null ? 'border' : 'inStyle';
+  const inactiveColor = score === null ? 'border' : 'inStyle';
   return (
     <Touchable
       role="tab"
@@ -39,7 +39,7 @@ const StepTab = observer(function StepTab({entry, section, currentSection, onSel
       onPress={() => onSelect(section)}
       style={styles.tab(fontScale)}
     >
-      <View style={styles.indicator(isCurrent ? 'accent' : restingColor)} />
+      <View style={styles.indicator(isCurrent ? 'accent' : inactiveColor)} />
       <Text {...textProps}>{SECTION_LABELS[section]}</Text>
       <Pulse value={score}>
         <Text {...textProps}>{score === null ? '–' : `${score}/${maxScore}`}</Text>
@@ -84,7 +84,7 @@ export function StepHeader({entry, currentSection, onSelect}: StepProps): ReactE
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        style={FULL_BLEED}
+        style={NEGATIVE_MARGIN}
         contentContainerStyle={{flexGrow: 1}}
         onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
         onContentSizeChange={setContentWidth}
@@ -106,7 +106,7 @@ export function StepHeader({entry, currentSection, onSelect}: StepProps): ReactE
   );
 }
 
-const FULL_BLEED = {marginHorizontal: -SPACING.sm};
+const NEGATIVE_MARGIN = {marginHorizontal: -SPACING.sm};
 
 const styles = StyleSheet.create(({colors}) => ({
   tabs: {flexDirection: 'row', flexGrow: 1, gap: 3},

@@ -12,7 +12,7 @@ import {useLayout} from '../../theme/useLayout';
 import {FooterActions} from '../shared/FooterActions';
 import {useNavigator, useStores} from '../shared/ScreenContext';
 
-/** Above this text scale, three lines would take the room of the scales. */
+/** Above this text scale, three lines would leave too little height for the scales. */
 const MAX_THREE_LINE_FONT_SCALE = 1.3;
 
 const LastSentence = observer(function LastSentence({entry, section}: {entry: EntryModel; section: Section}) {

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import type {Section} from '../../domain/sections';
 import type {EntryModel} from '../../stores/EntryModel';
 import {EntryNotices} from '../shared/EntryNotices';
+import {buildEditEntryAction} from '../shared/entryRoutes';
 import {useIsActive, useTopBar} from '../shared/navigationHooks';
 import {Screen} from '../shared/Screen';
 import {useNavigator, useServices, useStores} from '../shared/ScreenContext';
@@ -38,11 +39,7 @@ export const TastingScreen = observer(function TastingScreen({entry}: {entry: En
     title: `Entry ${entry.getField('entryNumber')}`,
     subtitle: entry.styleLabel,
     actions: [
-      {
-        icon: 'edit',
-        label: 'Edit entry',
-        onPress: () => navigator.navigate({name: 'EntryDetails', ...entry.routeParams}),
-      },
+      buildEditEntryAction(navigator, entry),
       {
         icon: 'search',
         label: 'Find a descriptor',

@@ -3,10 +3,10 @@ import type {View} from 'react-native';
 import {ViewportContext} from '../../components/ViewportContext';
 import {useStores} from '../shared/ScreenContext';
 
-/** Returns the ref of a view that scrolls into sight when Review links to `descriptorId`. Call it in an observer. */
+/** Returns the ref of a view that scrolls into view when Review links to `descriptorId`. Call it in an observer. */
 export function useScrollTarget(descriptorId: string): RefObject<View | null> {
   const {tasting} = useStores();
-  const {height, revealView} = useContext(ViewportContext);
+  const {height, scrollIntoView} = useContext(ViewportContext);
   const viewRef = useRef<View>(null);
   const isTarget = tasting.isScrollTarget(descriptorId);
 
@@ -16,11 +16,11 @@ export function useScrollTarget(descriptorId: string): RefObject<View | null> {
     }
     // The screen scrolls to its top on a step change, in an effect that runs after this one.
     const frameId = requestAnimationFrame(() => {
-      revealView(viewRef.current);
+      scrollIntoView(viewRef.current);
       tasting.setScrollTarget(null);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [height, isTarget, revealView, tasting]);
+  }, [height, isTarget, scrollIntoView, tasting]);
 
   return viewRef;
 }

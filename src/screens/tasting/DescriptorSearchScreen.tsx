@@ -1,25 +1,24 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {Badge} from '../components/Badge';
-import {Button} from '../components/Button';
-import {EmptyState} from '../components/EmptyState';
-import {ListHeading, ListRow, RowContent, RowFrame, type RowEdges} from '../components/ListRow';
-import {Stack} from '../components/Stack';
-import {SearchField} from '../components/TextField';
-import {assessAnswer} from '../domain/assessment';
-import type {Descriptor} from '../domain/descriptor';
-import {getScaleLabel} from '../domain/scales';
-import {DESCRIPTOR_SECTIONS, SECTION_LABELS} from '../domain/sections';
-import {capitalizeText, joinDetails} from '../domain/text';
-import {getGroupTitle} from '../guidelines/descriptorGroups';
-import {searchDescriptors} from '../guidelines/descriptorSearch';
-import type {EntryModel} from '../stores/EntryModel';
-import {buildGroupedRows} from './shared/groupedRows';
-import {ListScreen} from './shared/Screen';
-import {useNavigator, useStores} from './shared/ScreenContext';
-import {DescriptorScale} from './tasting/DescriptorScale';
-import {getVerdictBadge} from './tasting/verdictDisplay';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow, RowContent, RowFrame, type RowEdges} from '../../components/ListRow';
+import {Stack} from '../../components/Stack';
+import {SearchField} from '../../components/TextField';
+import {assessAnswer} from '../../domain/assessment';
+import type {Descriptor} from '../../domain/descriptor';
+import {getScaleLabel} from '../../domain/scales';
+import {DESCRIPTOR_SECTIONS, SECTION_LABELS} from '../../domain/sections';
+import {capitalizeText, joinDetails} from '../../domain/text';
+import {getGroupTitle} from '../../guidelines/descriptorGroups';
+import {searchDescriptors} from '../../guidelines/descriptorSearch';
+import type {EntryModel} from '../../stores/EntryModel';
+import {buildGroupedRows, GroupedListScreen} from '../shared/GroupedListScreen';
+import {useNavigator, useStores} from '../shared/ScreenContext';
+import {DescriptorScale} from './DescriptorScale';
+import {getVerdictBadge} from './verdictDisplay';
 
 interface MatchRowProps extends RowEdges {
   entry: EntryModel;
@@ -85,7 +84,7 @@ export const DescriptorSearchScreen = observer(function DescriptorSearchScreen({
     navigator.navigate({name: 'DescriptorForm', section: currentSection === 'overall' ? undefined : currentSection});
 
   return (
-    <ListScreen
+    <GroupedListScreen
       header={
         <SearchField
           label="Search descriptors"
@@ -95,21 +94,17 @@ export const DescriptorSearchScreen = observer(function DescriptorSearchScreen({
           onChange={setQuery}
         />
       }
-      data={buildGroupedRows(orderedMatches, ({section}) => SECTION_LABELS[section])}
-      keyExtractor={({item}) => item.id}
-      renderItem={({item: {item: descriptor, heading, ...edges}}) => (
-        <>
-          {heading !== null && <ListHeading>{heading}</ListHeading>}
-          <MatchRow
-            {...edges}
-            entry={entry}
-            descriptor={descriptor}
-            isOpen={descriptor.id === openId}
-            onOpen={() => openScale(descriptor)}
-          />
-        </>
+      rows={buildGroupedRows(orderedMatches, ({section}) => SECTION_LABELS[section])}
+      renderRow={(descriptor, edges) => (
+        <MatchRow
+          {...edges}
+          entry={entry}
+          descriptor={descriptor}
+          isOpen={descriptor.id === openId}
+          onOpen={() => openScale(descriptor)}
+        />
       )}
-      ListEmptyComponent={
+      emptyState={
         hasQuery ? (
           <EmptyState title="No descriptor matches" message="Try another word, or add it as your own descriptor.">
             <Button label="Add descriptor" icon="plus" variant="secondary" onPress={addDescriptor} />

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Pulse} from '../../components/Motion';
 import {ProgressBar, type BarSegment} from '../../components/ProgressBar';
@@ -7,15 +6,14 @@ import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {BANDS, formatBandRange, getBand} from '../../domain/bands';
 import {MAX_TOTAL} from '../../domain/sections';
-import {CUSTOMARY_MIN_TOTAL} from '../../domain/setTotal';
 import type {EntryModel} from '../../stores/EntryModel';
-import {EntryGlass} from './entryDisplay';
+import {EntryGlass} from '../shared/entryDisplay';
 
 interface TotalCardProps {
   entry: EntryModel;
   total: number | null;
   /** Shown under the bar. */
-  caption?: string;
+  caption: string;
 }
 
 export function TotalCard({entry, total, caption}: TotalCardProps): ReactElement {
@@ -49,17 +47,9 @@ export function TotalCard({entry, total, caption}: TotalCardProps): ReactElement
         )}
       </Row>
       <ProgressBar segments={segments} />
-      {caption !== undefined && (
-        <Text variant="caption" color="summaryTextMuted">
-          {caption}
-        </Text>
-      )}
+      <Text variant="caption" color="summaryTextMuted">
+        {caption}
+      </Text>
     </Card>
   );
-}
-
-export function LowTotalReminder({total}: {total: number | null}): ReactElement | null {
-  return total !== null && total < CUSTOMARY_MIN_TOTAL ? (
-    <Banner icon="info">{`By custom, ${CUSTOMARY_MIN_TOTAL} is the lowest score that a judge gives.`}</Banner>
-  ) : null;
 }

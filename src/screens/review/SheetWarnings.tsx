@@ -2,8 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {Banner} from '../../components/Banner';
 import type {EntryModel} from '../../stores/EntryModel';
-import {useStores} from './ScreenContext';
-import {useSelector} from './useSelector';
+import {useStores} from '../shared/ScreenContext';
+import {useSelector} from '../shared/useSelector';
 
 export const SheetWarnings = observer(function SheetWarnings({entry}: {entry: EntryModel}) {
   const {exporter} = useStores();

@@ -6,7 +6,7 @@ import {LISTED_ENTRIES, VALID_LIST} from './data/entryLists';
 import {seedEmptyFlight} from './data/seeds';
 import {FLIGHT_ROW} from './scenarios/scenario';
 import {downloadFile} from './support/downloads';
-import {judgeBriefly} from './support/judging';
+import {judgeWithMinimalAnswers} from './support/judging';
 import {setUpPreview} from './support/preview';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -25,7 +25,7 @@ test('a 12-entry flight, from a pasted list to a ZIP', async context => {
       await app.page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
       await app.pressButtons(`Next: ${entryNumber}`);
     }
-    await judgeBriefly(app);
+    await judgeWithMinimalAnswers(app);
     const totalLabel = await app.getControl('button', /^Total \d+ /).getAttribute('aria-label');
     totals.push(totalLabel.split(' ')[1]);
   }

@@ -1,0 +1,21 @@
+import type {DialogService} from '../../services';
+
+export function confirmDeletion(dialogs: DialogService, title: string, message: string): Promise<boolean> {
+  return dialogs.requestConfirmation({
+    title,
+    message,
+    confirmLabel: 'Delete',
+    cancelLabel: 'Cancel',
+    isDestructive: true,
+  });
+}
+
+export function confirmDiscard(dialogs: DialogService, title: string, message: string): Promise<boolean> {
+  return dialogs.requestConfirmation({
+    title,
+    message,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
