@@ -1,25 +1,24 @@
 import fc from 'fast-check';
 import {listAdvice} from '../src/domain/comments/advice';
 import {draftComment, draftSentence} from '../src/domain/comments/draftComment';
-import {convertToDescriptor} from '../src/domain/customDescriptor';
 import {getAttributeId} from '../src/domain/descriptor';
 import {getSectionAssessments} from '../src/domain/evaluation';
 import {SCALES} from '../src/domain/scales';
 import {DESCRIPTOR_SECTIONS, SECTIONS} from '../src/domain/sections';
 import {BUILT_IN_DESCRIPTORS} from '../src/guidelines/descriptorCatalog';
 import {STYLES} from '../src/guidelines/styleCatalog';
-import {buildEvaluation, buildStyle} from './builders';
+import {buildContext, buildCustomDescriptor, buildEvaluation, buildStyle} from './builders';
 
 const SEED = 2021;
 const RUNS_PER_STYLE = 2;
 
 const CUSTOM_DESCRIPTORS = DESCRIPTOR_SECTIONS.flatMap(section =>
   ['Yuzu', 'elderberries', 'MSG'].map(name =>
-    convertToDescriptor({id: `${section}.${name}`, name, section, defaultAppropriate: name !== 'MSG'}),
+    buildCustomDescriptor(name, {section, defaultAppropriate: name !== 'MSG'}),
   ),
 );
-const DESCRIPTORS = [...BUILT_IN_DESCRIPTORS.values(), ...CUSTOM_DESCRIPTORS];
-const DESCRIPTORS_BY_ID = new Map(DESCRIPTORS.map(descriptor => [descriptor.id, descriptor]));
+const DESCRIPTORS_BY_ID = buildContext({customDescriptors: CUSTOM_DESCRIPTORS}).descriptors;
+const DESCRIPTORS = [...DESCRIPTORS_BY_ID.values()];
 const ATTRIBUTES = DESCRIPTORS.filter(({kind}) => kind === 'attribute');
 
 /** The word that shows an attribute is being described, where it is not the attribute's term. */

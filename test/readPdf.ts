@@ -4,7 +4,7 @@ import type * as Unpdf from 'unpdf';
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
 
 /** `x` is the left edge and `y` the baseline, in points from the top left corner. */
-export interface PdfTextItem {
+interface PdfTextItem {
   text: string;
   x: number;
   y: number;
@@ -12,7 +12,7 @@ export interface PdfTextItem {
   fontSize: number;
 }
 
-export interface PdfPage {
+interface PdfPage {
   width: number;
   height: number;
   /** All items in content order, separated by single spaces, so a wrapped sentence reads as one string. */
@@ -20,7 +20,7 @@ export interface PdfPage {
   items: PdfTextItem[];
 }
 
-export interface PdfContent {
+interface PdfContent {
   pageCount: number;
   title: string;
   text: string;

@@ -2,7 +2,7 @@ import type {FlightSummary, FlightSummaryRow, Scoresheet} from '../src/domain/sc
 import {buildCheckboxes} from '../src/domain/scoresheetCheckboxes';
 import {mapSections, type Section} from '../src/domain/sections';
 
-const SECTIONS: Scoresheet['sections'] = {
+const SAMPLE_SECTIONS: Scoresheet['sections'] = {
   aroma: {
     score: 7,
     comment:
@@ -32,11 +32,11 @@ const SECTIONS: Scoresheet['sections'] = {
 export const CYRILLIC_SAMPLE = 'Умеренный аромат хмеля с нотами цитрусов и хвои, лёгкая солодовая сладость.';
 
 /** Returns `length` characters of `sample`, repeated, ending in a period. */
-export function buildProse(length: number, sample = SECTIONS.flavor.comment): string {
+export function buildProse(length: number, sample = SAMPLE_SECTIONS.flavor.comment): string {
   return length === 0 ? '' : `${''.padEnd(length - 1, `${sample} `)}.`;
 }
 
-export function buildScoresheet(
+export function buildSampleScoresheet(
   overrides: Partial<Scoresheet> = {},
   comments: Partial<Record<Section, string>> = {},
 ): Scoresheet {
@@ -52,7 +52,10 @@ export function buildScoresheet(
     isBottleAcceptable: true,
     bottleNotes: 'Slightly low fill.',
     checkboxes: buildCheckboxes([]).map(box => ({...box, isChecked: ['Diacetyl', 'Estery'].includes(box.label)})),
-    sections: mapSections(section => ({...SECTIONS[section], comment: comments[section] ?? SECTIONS[section].comment})),
+    sections: mapSections(section => ({
+      ...SAMPLE_SECTIONS[section],
+      comment: comments[section] ?? SAMPLE_SECTIONS[section].comment,
+    })),
     overallRatings: {accuracy: 3, technical: 3, intangibles: 3},
     total: 29,
     consensusScore: 30,
@@ -77,7 +80,7 @@ export function buildSummaryRow(overrides: Partial<FlightSummaryRow> = {}): Flig
   };
 }
 
-export function buildFlightSummary(overrides: Partial<FlightSummary> = {}): FlightSummary {
+export function buildSampleSummary(overrides: Partial<FlightSummary> = {}): FlightSummary {
   return {
     subtitle: 'Spring Open · Table 3 · March 14, 2027',
     judgeName: 'Alex Morgan',

@@ -6,7 +6,15 @@ import {createStores} from '../src/stores/createStores';
 import {buildAnswers} from './builders';
 import {createFakeServices} from './fakes/createFakeServices';
 
-export const JUDGE_NAME = 'Dana Reyes';
+const JUDGE_NAME = 'Dana Reyes';
+
+export const DEFAULT_SETUP = {
+  styleId: '21A',
+  baseStyleId: null,
+  specialInfo: null,
+  isBottleAcceptable: true,
+  bottleNotes: null,
+};
 
 /** Entry options that score 47 in style 21A: no deduction, and 7 for Overall. */
 export const JUDGED = {
@@ -28,17 +36,7 @@ export function seedDescriptor(stores, fields = {}) {
 /** `answers` and `comments` are keyed by descriptor id and by section. Other options are `EntrySetup` fields. */
 export function seedEntry(flight, options = {}) {
   const {answers = {}, ratings = {}, comments = {}, total = null, isReviewed = false, ...setup} = options;
-  const [entry] = flight.addEntries([
-    {
-      entryNumber: String(101 + flight.entries.length),
-      styleId: '21A',
-      baseStyleId: null,
-      specialInfo: null,
-      isBottleAcceptable: true,
-      bottleNotes: null,
-      ...setup,
-    },
-  ]);
+  const [entry] = flight.addEntries([{...DEFAULT_SETUP, entryNumber: String(101 + flight.entries.length), ...setup}]);
   for (const [id, answer] of Object.entries(buildAnswers(answers))) {
     entry.applyEdit((record, context) => setAnswer(record, context, context.descriptors.get(id), answer));
   }
@@ -48,8 +46,12 @@ export function seedEntry(flight, options = {}) {
   for (const [section, comment] of Object.entries(comments)) {
     entry.applyEdit(record => setSectionComment(record, section, comment));
   }
-  if (total !== null) entry.applyEdit(record => setTotal(record, total));
-  if (isReviewed) entry.applyEdit(markReviewed);
+  if (total !== null) {
+    entry.applyEdit(record => setTotal(record, total));
+  }
+  if (isReviewed) {
+    entry.applyEdit(markReviewed);
+  }
   return entry;
 }
 

@@ -1,5 +1,5 @@
 import type {Descriptor, DescriptorsById} from './descriptor';
-import {computeDistance, SCALES, type Range, type Scale} from './scales';
+import {computeDistance, getScaleLabel, SCALES, type Range, type Scale} from './scales';
 import {getScale, isRejectedByStyle, isRequiredByStyle, type StyleProfile} from './style';
 
 export interface Answer {
@@ -12,7 +12,7 @@ export interface Answer {
 export type Answers = Partial<Record<string, Answer>>;
 
 /** `unspecified`: neither the style nor the judge says anything about the descriptor. */
-export type Verdict = 'inStyle' | 'unspecified' | 'tooLow' | 'tooHigh' | 'inappropriate';
+type Verdict = 'inStyle' | 'unspecified' | 'tooLow' | 'tooHigh' | 'inappropriate';
 
 /** One answer compared with the style. Scores, notes, badges and comments all derive from it. */
 export interface Assessment extends Answer {
@@ -85,6 +85,18 @@ export function assessAnswer(descriptor: Descriptor, answer: Answer, style: Styl
     ...answer,
     ...computeOutcome(descriptor, answer, style),
   };
+}
+
+export function isOffStyle({verdict}: Assessment): boolean {
+  return verdict !== 'inStyle' && verdict !== 'unspecified';
+}
+
+export function getValueLabel({scale, value}: Assessment): string {
+  return getScaleLabel(scale, value);
+}
+
+export function listDescriptorIds(assessments: readonly Assessment[]): string[] {
+  return assessments.map(({descriptor}) => descriptor.id);
 }
 
 export function isOnScale(descriptor: Descriptor, {value}: Answer): boolean {

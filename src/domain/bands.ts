@@ -4,12 +4,12 @@ export interface Band {
   max: number;
 }
 
-export const OUTSTANDING: Band = {label: 'Outstanding', min: 45, max: 50};
-export const EXCELLENT: Band = {label: 'Excellent', min: 38, max: 44};
+const OUTSTANDING: Band = {label: 'Outstanding', min: 45, max: 50};
+const EXCELLENT: Band = {label: 'Excellent', min: 38, max: 44};
 export const VERY_GOOD: Band = {label: 'Very Good', min: 30, max: 37};
 export const GOOD: Band = {label: 'Good', min: 21, max: 29};
 export const FAIR: Band = {label: 'Fair', min: 14, max: 20};
-export const PROBLEMATIC: Band = {label: 'Problematic', min: 0, max: 13};
+const PROBLEMATIC: Band = {label: 'Problematic', min: 0, max: 13};
 
 /** In descending order. */
 export const BANDS: readonly Band[] = [OUTSTANDING, EXCELLENT, VERY_GOOD, GOOD, FAIR, PROBLEMATIC];

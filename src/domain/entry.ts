@@ -1,6 +1,14 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from './fieldSchemas';
-import {DESCRIPTOR_SECTIONS, mapSections, MAX_SECTION_SCORES, MAX_TOTAL, SECTIONS, type Section} from './sections';
+import {
+  DESCRIPTOR_SECTIONS,
+  mapSections,
+  MAX_SECTION_SCORES,
+  MAX_TOTAL,
+  SECTIONS,
+  sumSections,
+  type Section,
+} from './sections';
 
 export const AWARD_RANKS = ['first', 'second', 'third', 'honorableMention'] as const;
 
@@ -124,7 +132,7 @@ export function listUnscoredSections({results}: Entry): Section[] {
 export function getTotal(entry: Entry): number | null {
   return listUnscoredSections(entry).length > 0
     ? null
-    : SECTIONS.reduce((sum, section) => sum + (getFinalScore(entry.results[section]) ?? 0), 0);
+    : sumSections(section => getFinalScore(entry.results[section]) ?? 0);
 }
 
 /**

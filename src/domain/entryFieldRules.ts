@@ -1,3 +1,4 @@
+import {describeMaxLength} from './fieldSchemas';
 import {MAX_LENGTHS} from './limits';
 import type {Style} from './style';
 
@@ -6,7 +7,7 @@ export function findEntryNumberProblem(entryNumber: string): string | null {
   if (length === 0) {
     return 'Enter the entry number.';
   }
-  return length > MAX_LENGTHS.entryNumber ? `Use ${MAX_LENGTHS.entryNumber} characters or fewer.` : null;
+  return length > MAX_LENGTHS.entryNumber ? describeMaxLength(MAX_LENGTHS.entryNumber) : null;
 }
 
 export function describeDuplicate(entryNumber: string): string {
@@ -19,5 +20,5 @@ export function findSpecialInfoProblem(specialInfo: string, style: Style | null)
   if (length === 0 && style?.needsSpecialInfo) {
     return `${style.name} needs its special ingredients. Enter what the brewer declared.`;
   }
-  return length > MAX_LENGTHS.specialInfo ? `Use ${MAX_LENGTHS.specialInfo} characters or fewer.` : null;
+  return length > MAX_LENGTHS.specialInfo ? describeMaxLength(MAX_LENGTHS.specialInfo) : null;
 }

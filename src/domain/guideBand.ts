@@ -1,9 +1,9 @@
-import type {Assessment} from './assessment';
+import {getValueLabel, type Assessment} from './assessment';
 import {FAIR, getBand, GOOD, VERY_GOOD, type Band} from './bands';
 import {formatNoun} from './comments/nouns';
 import type {Evaluation} from './evaluation';
 import {scaleRatings} from './ratings';
-import {computeDistance, getScaleLabel} from './scales';
+import {computeDistance} from './scales';
 import {MAX_TOTAL} from './sections';
 import {capitalizeText} from './text';
 
@@ -12,6 +12,9 @@ export interface GuideBand {
   /** The start of a sentence that ends with the band: "Moderate diacetyl usually places a beer in". */
   reason: string;
 }
+
+/** The highest band that a deviation allows. More steps allow Fair. */
+const BANDS_BY_STEP_COUNT: Partial<Record<number, Band>> = {1: VERY_GOOD, 2: GOOD};
 
 function countDeviationSteps({descriptor, scale, value, range, verdict, deductionTenths}: Assessment): number {
   if (scale.isOrdinal || deductionTenths === 0) {
@@ -24,8 +27,9 @@ function countDeviationSteps({descriptor, scale, value, range, verdict, deductio
 }
 
 /** Returns a noun phrase that takes a singular verb, also for a plural term or a custom name. */
-function formatSubject({descriptor, scale, value, verdict}: Assessment): string {
-  const label = getScaleLabel(scale, value);
+function formatSubject(assessment: Assessment): string {
+  const {descriptor, value, verdict} = assessment;
+  const label = getValueLabel(assessment);
   const noun = formatNoun([descriptor]);
   if (descriptor.scaleId === 'headSize') {
     return value === 0 ? 'A missing head' : `A ${label} head`;
@@ -51,7 +55,7 @@ function computeDeviationBand({assessments}: Evaluation): GuideBand | null {
   if (maxStepCount === 0 || worstAssessment === undefined) {
     return null;
   }
-  return {band: [VERY_GOOD, GOOD][maxStepCount - 1] ?? FAIR, reason: describeDeviation(worstAssessment)};
+  return {band: BANDS_BY_STEP_COUNT[maxStepCount] ?? FAIR, reason: describeDeviation(worstAssessment)};
 }
 
 function computeRatingBand({overallRatings}: Evaluation): GuideBand | null {

@@ -1,9 +1,9 @@
-import type {Assessment} from './assessment';
+import {getValueLabel, isOffStyle, type Assessment} from './assessment';
 import {getFinalScore, type Note, type SectionResult} from './entry';
 import {getSectionAssessments, type Evaluation} from './evaluation';
-import {formatRange, getScaleLabel} from './scales';
+import {formatRange} from './scales';
 import type {Section} from './sections';
-import type {StyleProfile} from './style';
+import {matchesThreshold, type StyleProfile} from './style';
 
 function describeReason({verdict, appropriate, range, scale}: Assessment): string {
   if (verdict !== 'inappropriate' && range !== null) {
@@ -13,13 +13,9 @@ function describeReason({verdict, appropriate, range, scale}: Assessment): strin
 }
 
 function buildDeviationNote(assessment: Assessment): Note {
-  const {descriptor, scale, value, deductionTenths} = assessment;
-  const text = `${descriptor.name}, ${getScaleLabel(scale, value)}: ${describeReason(assessment)}`;
+  const {descriptor, deductionTenths} = assessment;
+  const text = `${descriptor.name}, ${getValueLabel(assessment)}: ${describeReason(assessment)}`;
   return {descriptorId: descriptor.id, deductionTenths, text};
-}
-
-function isDeviation({verdict}: Assessment): boolean {
-  return verdict !== 'inStyle' && verdict !== 'unspecified';
 }
 
 /**
@@ -29,8 +25,7 @@ function isDeviation({verdict}: Assessment): boolean {
 function buildCauseNotes(assessment: Assessment, style: StyleProfile): Note[] {
   const {descriptor, value, verdict} = assessment;
   const causes = style.commonProblems
-    .filter(({descriptorId}) => descriptorId === descriptor.id)
-    .filter(({threshold, isDeficiency}) => (isDeficiency ? value <= threshold : value >= threshold))
+    .filter(problem => problem.descriptorId === descriptor.id && matchesThreshold(problem, value))
     .map(({text}) => text);
   const isExcessive = verdict === 'inappropriate' || verdict === 'tooHigh';
   if (causes.length === 0 && descriptor.likelyCauses !== null && isExcessive) {
@@ -48,7 +43,7 @@ export function buildNotes(evaluation: Evaluation, section: Section): Note[] {
     (left, right) => right.deductionTenths - left.deductionTenths,
   );
   return [
-    ...assessments.filter(isDeviation).map(buildDeviationNote),
+    ...assessments.filter(isOffStyle).map(buildDeviationNote),
     ...assessments.flatMap(assessment => buildCauseNotes(assessment, evaluation.style)),
   ];
 }

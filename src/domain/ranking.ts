@@ -1,6 +1,6 @@
 import {getTotal, type Entry} from './entry';
 
-export interface RankedEntry {
+interface RankedEntry {
   entry: Entry;
   /** The agreed score, else the judge's own total. */
   score: number | null;

@@ -69,54 +69,54 @@ describe('a change of style', () => {
 });
 
 describe('hasChangedAnswers', () => {
-  const withChangedAnswers = (...edits) => addDiacetyl(edits.reduce((entry, edit) => edit(entry), buildScoredEntry()));
+  const buildChangedEntry = (...edits) => addDiacetyl(edits.reduce((entry, edit) => edit(entry), buildScoredEntry()));
 
   it('is false for an untouched section', () => {
-    expect(withChangedAnswers().results.aroma.hasChangedAnswers).toBe(false);
+    expect(buildChangedEntry().results.aroma.hasChangedAnswers).toBe(false);
   });
 
   it('is true for an adjusted score', () => {
-    expect(withChangedAnswers(adjustScore).results.aroma.hasChangedAnswers).toBe(true);
+    expect(buildChangedEntry(adjustScore).results.aroma.hasChangedAnswers).toBe(true);
   });
 
   it('is true for an edited comment', () => {
-    expect(withChangedAnswers(editComment).results.aroma.hasChangedAnswers).toBe(true);
+    expect(buildChangedEntry(editComment).results.aroma.hasChangedAnswers).toBe(true);
   });
 
   it('is false for an adjusted section whose own answers did not change', () => {
-    const entry = withChangedAnswers(item => setSectionScore(item, 'flavor', 15));
+    const entry = buildChangedEntry(item => setSectionScore(item, 'flavor', 15));
 
     expect(entry.results.flavor.hasChangedAnswers).toBe(false);
   });
 
   it('is true for an edited Overall comment when its draft changes', () => {
-    const entry = withChangedAnswers(item => setSectionComment(item, 'overall', 'A clean beer.'));
+    const entry = buildChangedEntry(item => setSectionComment(item, 'overall', 'A clean beer.'));
 
     expect(entry.results.overall.hasChangedAnswers).toBe(true);
   });
 
   it('clears when the score is adjusted again', () => {
-    expect(setSectionScore(withChangedAnswers(adjustScore), 'aroma', 7).results.aroma.hasChangedAnswers).toBe(false);
+    expect(setSectionScore(buildChangedEntry(adjustScore), 'aroma', 7).results.aroma.hasChangedAnswers).toBe(false);
   });
 
   it('clears when the comment is edited again', () => {
-    const entry = setSectionComment(withChangedAnswers(editComment), 'aroma', 'Buttery.');
+    const entry = setSectionComment(buildChangedEntry(editComment), 'aroma', 'Buttery.');
 
     expect(entry.results.aroma.hasChangedAnswers).toBe(false);
   });
 
   it('stays true for an edited comment when only the score changes', () => {
-    expect(adjustScore(withChangedAnswers(editComment)).results.aroma.hasChangedAnswers).toBe(true);
+    expect(adjustScore(buildChangedEntry(editComment)).results.aroma.hasChangedAnswers).toBe(true);
   });
 
   it('stays true for an adjusted score when the comment is regenerated', () => {
-    const entry = regenerateComment(withChangedAnswers(adjustScore, editComment), context, 'aroma');
+    const entry = regenerateComment(buildChangedEntry(adjustScore, editComment), context, 'aroma');
 
     expect(entry.results.aroma.hasChangedAnswers).toBe(true);
   });
 
   it('clears when the entry is marked reviewed', () => {
-    expect(markReviewed(withChangedAnswers(editComment)).results.aroma.hasChangedAnswers).toBe(false);
+    expect(markReviewed(buildChangedEntry(editComment)).results.aroma.hasChangedAnswers).toBe(false);
   });
 });
 

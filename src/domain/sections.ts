@@ -31,3 +31,7 @@ export function mapSections<Value>(getValue: (section: Section) => Value): Recor
     overall: getValue('overall'),
   };
 }
+
+export function sumSections(getValue: (section: Section) => number): number {
+  return SECTIONS.reduce((sum, section) => sum + getValue(section), 0);
+}

@@ -73,7 +73,7 @@ describe('setTotal from any scores to every total in 0..50', () => {
     );
   });
 
-  it('keeps a faultless Appearance at 3 unless the total is lower', () => {
+  it('keeps an Appearance without deductions at 3 unless the total is lower', () => {
     checkEveryTotal((states, total) => {
       const entry = buildEntryFromStates(states.with(1, {suggestedScore: 3, hasDeductions: false}));
 
@@ -91,10 +91,10 @@ describe('setTotal from any scores to every total in 0..50', () => {
 });
 
 describe('distributeTotal', () => {
-  const butteryEntry = buildScoredEntry({answers: {'aroma.diacetyl': 2, 'flavor.diacetyl': 2}});
+  const diacetylEntry = buildScoredEntry({answers: {'aroma.diacetyl': 2, 'flavor.diacetyl': 2}});
 
   it('turns 11/3/18/5/6 with aroma and flavor deductions into 7/3/10/4/5 for 29', () => {
-    expect([listScores(butteryEntry), listDistributedScores(butteryEntry, 29)]).toEqual([
+    expect([listScores(diacetylEntry), listDistributedScores(diacetylEntry, 29)]).toEqual([
       [11, 3, 18, 5, 6],
       [7, 3, 10, 4, 5],
     ]);
@@ -107,11 +107,11 @@ describe('distributeTotal', () => {
   });
 
   it('changes nothing for the current total', () => {
-    expect(listDistributedScores(butteryEntry, 43)).toEqual([11, 3, 18, 5, 6]);
+    expect(listDistributedScores(diacetylEntry, 43)).toEqual([11, 3, 18, 5, 6]);
   });
 
-  it('leaves no section at 0 while another can spare a point', () => {
-    expect(listDistributedScores(butteryEntry, 7)).toEqual([1, 3, 1, 1, 1]);
+  it('leaves no section at 0 while another is above 1', () => {
+    expect(listDistributedScores(diacetylEntry, 7)).toEqual([1, 3, 1, 1, 1]);
   });
 
   it('lowers an Appearance with deductions along with the others', () => {
@@ -119,7 +119,7 @@ describe('distributeTotal', () => {
   });
 
   it.each([-1, 51, 29.5, NaN])('throws for the total %s', total => {
-    expect(() => distributeTotal(butteryEntry, total)).toThrow(
+    expect(() => distributeTotal(diacetylEntry, total)).toThrow(
       `targetTotal must be an integer in 0..50, received ${total}`,
     );
   });

@@ -1,6 +1,6 @@
 import {getFinalScore, type Entry} from './entry';
 import {setSectionScore} from './results';
-import {mapSections, MAX_SECTION_SCORES, MAX_TOTAL, SECTIONS, type Section} from './sections';
+import {mapSections, MAX_SECTION_SCORES, MAX_TOTAL, SECTIONS, sumSections, type Section} from './sections';
 
 export const CUSTOMARY_MIN_TOTAL = 13;
 
@@ -15,11 +15,11 @@ interface Distribution {
   sectionsWithDeductions: Section[];
 }
 
-function selectHighest(sections: readonly Section[], getPriority: (section: Section) => number): Section {
+function selectByPriority(sections: readonly Section[], getPriority: (section: Section) => number): Section {
   return sections.reduce((selected, section) => (getPriority(section) > getPriority(selected) ? section : selected));
 }
 
-/** No section reaches 0 while another can spare a point, and a faultless Appearance loses last. */
+/** No section reaches 0 while another is above 1, and an Appearance without deductions loses last. */
 function selectSectionToLower({initialScores, scores, sectionsWithDeductions}: Distribution): Section {
   const candidates = SECTIONS.filter(
     section => scores[section] > 0 && (section !== 'appearance' || sectionsWithDeductions.includes(section)),
@@ -28,21 +28,21 @@ function selectSectionToLower({initialScores, scores, sectionsWithDeductions}: D
     return 'appearance';
   }
   const candidatesAboveOne = candidates.filter(section => scores[section] > 1);
-  return selectHighest(candidatesAboveOne.length > 0 ? candidatesAboveOne : candidates, section => {
+  return selectByPriority(candidatesAboveOne.length > 0 ? candidatesAboveOne : candidates, section => {
     const weight = sectionsWithDeductions.includes(section) ? DEDUCTION_WEIGHT : 1;
     const lostPoints = initialScores[section] - scores[section];
     return (initialScores[section] * weight) / (lostPoints + 1);
   });
 }
 
-/** A faultless Appearance gains first, then any section at 0. */
+/** An Appearance without deductions gains first, then any section at 0. */
 function selectSectionToRaise({initialScores, scores, sectionsWithDeductions}: Distribution): Section {
   const candidates = SECTIONS.filter(section => scores[section] < MAX_SECTION_SCORES[section]);
   if (candidates.includes('appearance') && !sectionsWithDeductions.includes('appearance')) {
     return 'appearance';
   }
   const candidatesAtZero = candidates.filter(section => scores[section] === 0);
-  return selectHighest(candidatesAtZero.length > 0 ? candidatesAtZero : candidates, section => {
+  return selectByPriority(candidatesAtZero.length > 0 ? candidatesAtZero : candidates, section => {
     const weight = sectionsWithDeductions.includes(section) ? 1 : DEDUCTION_WEIGHT;
     const gainedPoints = scores[section] - initialScores[section];
     return ((MAX_SECTION_SCORES[section] - initialScores[section]) * weight) / (gainedPoints + 1);
@@ -58,7 +58,7 @@ export function distributeTotal({results}: Entry, targetTotal: number): Scores {
     throw new RangeError(`targetTotal must be an integer in 0..${MAX_TOTAL}, received ${targetTotal}`);
   }
   const initialScores = mapSections(section => getFinalScore(results[section]) ?? MAX_SECTION_SCORES[section]);
-  const initialTotal = SECTIONS.reduce((sum, section) => sum + initialScores[section], 0);
+  const initialTotal = sumSections(section => initialScores[section]);
   const sectionsWithDeductions = SECTIONS.filter(section =>
     results[section].notes.some(({deductionTenths}) => deductionTenths > 0),
   );

@@ -92,6 +92,10 @@ export function isMandatoryDescriptor(descriptor: Descriptor, style: StyleProfil
   return descriptor.kind === 'attribute' || isRequiredByStyle(descriptor, style);
 }
 
+export function matchesThreshold({threshold, isDeficiency}: CommonProblem, value: number): boolean {
+  return isDeficiency ? value <= threshold : value >= threshold;
+}
+
 export function formatStyleLabel({code, name}: Pick<Style, 'code' | 'name'>): string {
   return `${code} ${name}`.trim();
 }

@@ -1,29 +1,11 @@
 import Papa from 'papaparse';
+import {buildSampleSummary, buildSummaryRow} from '../../test/scoresheetBuilders';
 import {writeSummaryCsv} from './summaryCsv';
 
-function buildSummary({row = {}, ...overrides} = {}) {
-  const defaultRow = {
-    rankLabel: '1',
-    entryNumber: '1042',
-    styleLabel: '5B Kölsch',
-    total: 38,
-    coJudgeTotal: 35,
-    consensusScore: 37,
-    advancesToMiniBos: true,
-    awardLabel: '1st place',
-    isDraft: false,
-  };
-  return {
-    subtitle: 'Table 3, March 14',
-    judgeName: 'Zoë',
-    coJudgeName: null,
-    rows: [{...defaultRow, ...row}],
-    ...overrides,
-  };
-}
-
-function writeText(overrides) {
-  return Buffer.from(writeSummaryCsv(buildSummary(overrides))).toString('utf8');
+function writeText({row = {}, ...overrides}) {
+  return Buffer.from(writeSummaryCsv(buildSampleSummary({rows: [buildSummaryRow(row)], ...overrides}))).toString(
+    'utf8',
+  );
 }
 
 function writeRecord(overrides) {
@@ -31,7 +13,9 @@ function writeRecord(overrides) {
 }
 
 test('writeSummaryCsv writes UTF-8 with a byte order mark, a header and CRLF', () => {
-  expect(writeText()).toBe(
+  const row = {styleLabel: '5B Kölsch', coJudgeTotal: 35, advancesToMiniBos: true, awardLabel: '1st place'};
+
+  expect(writeText({row, subtitle: 'Table 3, March 14', judgeName: 'Zoë', coJudgeName: null})).toBe(
     '\ufeffRank,Tied,Entry,Style,Judge total,Co-judge total,Agreed score,Mini-BOS,Place,Draft,Judge,Co-judge,Flight\r\n' +
       '1,,#1042,5B Kölsch,38,35,37,Yes,1st place,,Zoë,,"Table 3, March 14"\r\n',
   );

@@ -1,9 +1,15 @@
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
+export function removeLeadingZeros(text: string): string {
+  return text.replace(/^0+(?=\d)/, '');
 }
 
 /** Returns `text` without case, accents and surrounding white space, for comparison. */

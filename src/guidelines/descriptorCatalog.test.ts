@@ -46,4 +46,18 @@ describe('BUILT_IN_DESCRIPTORS', () => {
 
     expect(nameKeys.filter((key, index) => nameKeys.indexOf(key) !== index)).toEqual([]);
   });
+
+  it('has at least 120 distinct descriptors in flavor', () => {
+    const names = descriptors.filter(({section}) => section === 'flavor').map(({name}) => name);
+
+    expect(new Set(names).size).toBeGreaterThanOrEqual(120);
+  });
+
+  it('has a reference for every descriptor', () => {
+    expect(descriptors.filter(({reference}) => !reference)).toEqual([]);
+  });
+
+  it('has likely causes for every fault', () => {
+    expect(descriptors.filter(({kind, likelyCauses}) => kind === 'fault' && !likelyCauses)).toEqual([]);
+  });
 });

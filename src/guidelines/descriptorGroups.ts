@@ -1,4 +1,5 @@
 import type {Descriptor, DescriptorGroup, DescriptorsById} from '../domain/descriptor';
+import {groupItems, type Group} from '../domain/groupItems';
 import type {DescriptorSection} from '../domain/sections';
 import {isMandatoryDescriptor, isRejectedByStyle, type StyleProfile} from '../domain/style';
 
@@ -32,23 +33,24 @@ const GROUP_TITLES: Record<DescriptorGroup, string> = {
 
 const FAULT_TITLES: Partial<Record<DescriptorSection, string>> = {aroma: 'Off-aromas', flavor: 'Off-flavors'};
 
-const MIN_INITIAL_CHIPS = 3;
-const MAX_INITIAL_CHIPS = 6;
-const INITIAL_FAULT_CHIPS = 8;
+const MIN_INITIAL_CHIP_COUNT = 3;
+const MAX_INITIAL_CHIP_COUNT = 6;
+const INITIAL_FAULT_CHIP_COUNT = 8;
 
 export function getGroupTitle({group, section, name}: Descriptor): string {
   if (group === null) {
     return name;
   }
-  return (group === 'faults' && FAULT_TITLES[section]) || GROUP_TITLES[group];
+  return group === 'faults' ? (FAULT_TITLES[section] ?? GROUP_TITLES.faults) : GROUP_TITLES[group];
 }
 
-function buildGroup(
-  key: string,
-  firstDescriptor: Descriptor,
-  descriptors: Descriptor[],
-  style: StyleProfile,
-): TastingGroup {
+function getGroupKey({group, key}: Descriptor): string {
+  return group ?? key;
+}
+
+function buildGroup(descriptors: Group<Descriptor>, style: StyleProfile): TastingGroup {
+  const [firstDescriptor] = descriptors;
+  const key = getGroupKey(firstDescriptor);
   const expectedIds = Object.keys(style.expectations);
   const optionalDescriptors = descriptors.filter(descriptor => !isMandatoryDescriptor(descriptor, style));
   const expectedDescriptors = optionalDescriptors
@@ -57,7 +59,10 @@ function buildGroup(
   const otherDescriptors = optionalDescriptors
     .filter(descriptor => !expectedDescriptors.includes(descriptor))
     .sort((left, right) => Number(isRejectedByStyle(left, style)) - Number(isRejectedByStyle(right, style)));
-  const initialChipCounts: Partial<Record<string, number>> = {faults: INITIAL_FAULT_CHIPS, custom: descriptors.length};
+  const initialChipCounts: Partial<Record<string, number>> = {
+    faults: INITIAL_FAULT_CHIP_COUNT,
+    custom: descriptors.length,
+  };
   return {
     key,
     title: firstDescriptor.kind === 'attribute' ? null : getGroupTitle(firstDescriptor),
@@ -65,13 +70,14 @@ function buildGroup(
     // Faults keep catalog order, most common first, so that each has the same index in every style.
     optionalDescriptors: key === 'faults' ? optionalDescriptors : [...expectedDescriptors, ...otherDescriptors],
     initialChipCount:
-      initialChipCounts[key] ?? Math.min(MAX_INITIAL_CHIPS, Math.max(MIN_INITIAL_CHIPS, expectedDescriptors.length)),
+      initialChipCounts[key] ??
+      Math.min(MAX_INITIAL_CHIP_COUNT, Math.max(MIN_INITIAL_CHIP_COUNT, expectedDescriptors.length)),
   };
 }
 
 /**
- * Splits the descriptors of `section` into the groups that every beer of the style needs, and the secondary groups
- * that the style does not mention.
+ * Splits the descriptors of `section` into the groups that every beer of the style needs, and the secondary groups,
+ * in which the style has no range other than 0..1.
  */
 export function buildTastingGroups(
   section: DescriptorSection,
@@ -79,22 +85,14 @@ export function buildTastingGroups(
   style: StyleProfile,
 ): {primaryGroups: TastingGroup[]; secondaryGroups: TastingGroup[]} {
   const sectionDescriptors = [...descriptors.values()].filter(descriptor => descriptor.section === section);
-  const getGroupKey = ({group, key}: Descriptor): string => group ?? key;
-  const groups = new Map<string, TastingGroup>();
-  for (const descriptor of sectionDescriptors) {
-    const key = getGroupKey(descriptor);
-    if (!groups.has(key)) {
-      const members = sectionDescriptors.filter(member => getGroupKey(member) === key);
-      groups.set(key, buildGroup(key, descriptor, members, style));
-    }
-  }
+  const groups = groupItems(sectionDescriptors, getGroupKey).map(members => buildGroup(members, style));
   const isPrimary = ({key, mandatoryDescriptors, optionalDescriptors}: TastingGroup): boolean =>
     key === 'faults' ||
     key === 'custom' ||
     mandatoryDescriptors.length > 0 ||
     optionalDescriptors.some(({id}) => (style.expectations[id]?.max ?? 0) > 1 || style.expectations[id]?.min === 1);
   return {
-    primaryGroups: [...groups.values()].filter(isPrimary),
-    secondaryGroups: [...groups.values()].filter(group => !isPrimary(group)),
+    primaryGroups: groups.filter(isPrimary),
+    secondaryGroups: groups.filter(group => !isPrimary(group)),
   };
 }

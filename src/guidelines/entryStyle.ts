@@ -27,7 +27,8 @@ function resolveStyle(id: string): Style {
 }
 
 export function getStyleProfile({styleId, baseStyleId}: StyleIds): StyleProfile {
-  return buildStyleProfile(resolveStyle(styleId), (baseStyleId !== null && findStyle(baseStyleId)) || null);
+  const baseStyle = baseStyleId === null ? undefined : findStyle(baseStyleId);
+  return buildStyleProfile(resolveStyle(styleId), baseStyle ?? null);
 }
 
 /** Returns null for a style that takes no base style, whatever `baseStyleId` is. */

@@ -1,8 +1,8 @@
 // Build-time only: the app never imports this module, so launch does not pay for validation.
 import {z} from 'zod';
-import {assessAnswer} from '../domain/assessment';
+import {assessAnswer, isOffStyle} from '../domain/assessment';
 import {SCALES, type Range} from '../domain/scales';
-import {buildStyleProfile, type CommonProblem, type Style} from '../domain/style';
+import {buildStyleProfile, matchesThreshold, type CommonProblem, type Style} from '../domain/style';
 import {BUILT_IN_DESCRIPTORS} from './descriptorCatalog';
 
 const REQUIRED_DESCRIPTOR_IDS = ['mouthfeel.body', 'mouthfeel.carbonation', 'flavor.bitterness'];
@@ -78,7 +78,8 @@ function findInappropriateError(style: Style, descriptorId: string): string | nu
   return descriptorId in style.expectations ? `inappropriate: ${descriptorId} is also in expectations` : null;
 }
 
-function findCommonProblemError(style: Style, {descriptorId, threshold, isDeficiency}: CommonProblem): string | null {
+function findCommonProblemError(style: Style, problem: CommonProblem): string | null {
+  const {descriptorId, threshold} = problem;
   const descriptor = BUILT_IN_DESCRIPTORS.get(descriptorId);
   if (descriptor === undefined) {
     return `commonProblems: unknown descriptor id ${descriptorId}`;
@@ -89,11 +90,8 @@ function findCommonProblemError(style: Style, {descriptorId, threshold, isDefici
   }
   const profile = buildStyleProfile(style, null);
   const inStyleValue = [...labels.keys()]
-    .filter(value => (isDeficiency ? value <= threshold : value >= threshold))
-    .find(value => {
-      const {verdict} = assessAnswer(descriptor, {value, appropriate: null}, profile);
-      return verdict === 'inStyle' || verdict === 'unspecified';
-    });
+    .filter(value => matchesThreshold(problem, value))
+    .find(value => !isOffStyle(assessAnswer(descriptor, {value, appropriate: null}, profile)));
   return inStyleValue === undefined
     ? null
     : `commonProblems: ${descriptorId} threshold ${threshold} matches the in-style value ${inStyleValue}`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {readPdf} from '../../test/readPdf';
-import {buildFlightSummary, buildScoresheet, buildSummaryRow} from '../../test/scoresheetBuilders';
+import {buildSampleSummary, buildSampleScoresheet, buildSummaryRow} from '../../test/scoresheetBuilders';
 import {MAX_LENGTHS} from '../domain/limits';
 import {PAPER_SIZES} from '../domain/scoresheet';
 import {mapSections} from '../domain/sections';
@@ -56,7 +56,7 @@ const sheets = fc
     fc.option(fc.integer({min: 0, max: 50})),
   )
   .map(([header, comments, total]) =>
-    buildScoresheet({...header, total, advancesToMiniBos: true, awardLabel: 'Honorable mention'}, comments),
+    buildSampleScoresheet({...header, total, advancesToMiniBos: true, awardLabel: 'Honorable mention'}, comments),
   );
 const summaryRows = fc
   .record({
@@ -74,7 +74,7 @@ const summaries = fc
     coJudgeName: generateText(HEADER_LENGTHS.judgeName),
     rows: fc.array(summaryRows, {maxLength: 30, size: 'max'}),
   })
-  .map(buildFlightSummary);
+  .map(buildSampleSummary);
 
 function getBounds(command) {
   const {x, y, fontSize} = command;
@@ -135,7 +135,7 @@ test('layOutScoresheet keeps arbitrary text inside the margins without overlap',
 });
 
 test.each(PAPER_SIZES)('layOutScoresheet fits the widest character at every maximum length on %s', paperSize => {
-  const sheet = buildScoresheet(
+  const sheet = buildSampleScoresheet(
     mapHeaderFields(maxLength => '‱'.repeat(maxLength)),
     mapSections(() => '‱'.repeat(MAX_LENGTHS.comment)),
   );

@@ -1,4 +1,4 @@
-import {mapSections, type Section, SECTIONS} from '../domain/sections';
+import {mapSections, type Section, SECTIONS, sumSections} from '../domain/sections';
 import {createTextStyle} from './drawing';
 import {type MeasuredParagraph, measureParagraph, truncateLines, wrapParagraph} from './lineWrapping';
 import {toPrintableParagraphs} from './printableText';
@@ -10,7 +10,7 @@ export interface CommentFormat {
   hasCompactHeading: boolean;
 }
 
-export interface FittedComments {
+interface FittedComments {
   format: CommentFormat;
   lines: Record<Section, string[]>;
   truncatedSections: Section[];
@@ -40,10 +40,6 @@ export function getHeadingHeight(format: CommentFormat): number {
 /** Returns the minimum height of a section, including the padding under its last line. */
 export function getSectionHeight(format: CommentFormat, lineCount: number): number {
   return getHeadingHeight(format) + lineCount * format.lineHeight + format.fontSize * 0.6;
-}
-
-function sumSections(getValue: (section: Section) => number): number {
-  return SECTIONS.reduce((sum, section) => sum + getValue(section), 0);
 }
 
 function getFreeHeight(format: CommentFormat, lines: Record<Section, string[]>, height: number): number {

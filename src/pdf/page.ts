@@ -33,7 +33,7 @@ export interface RectangleCommand extends Box {
 
 export type DrawCommand = TextCommand | RectangleCommand;
 
-export interface PageSize {
+interface PageSize {
   width: number;
   height: number;
 }

@@ -1,10 +1,10 @@
 import {strToU8} from 'fflate';
+import {REPLACEMENT_CHARACTER} from '../domain/text';
 import {concatBytes} from './bytes';
 import {isLoneSurrogate} from './printableText';
 
 /** The second line's four bytes above 127 mark the file as binary. */
 const FILE_HEADER = '%PDF-1.4\n%ÿÿ\n';
-const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns the UTF-16BE code units of `text` as hexadecimal digits. */
 export function encodeUtf16Hex(text: string): string {

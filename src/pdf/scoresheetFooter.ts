@@ -2,6 +2,7 @@ import {BANDS, formatBandRange, getBand} from '../domain/bands';
 import {type OverallRatings, RATING_KEYS, RATING_LABELS, RATING_VALUES} from '../domain/ratings';
 import type {Scoresheet} from '../domain/scoresheet';
 import {MAX_TOTAL} from '../domain/sections';
+import {joinDetails} from '../domain/text';
 import {
   createTextStyle,
   drawCheckbox,
@@ -68,7 +69,7 @@ export function drawTotal(sheet: Scoresheet, box: Box): DrawCommand[] {
       style: createTextStyle(7.5),
     },
     {
-      text: [sheet.advancesToMiniBos && 'Mini-BOS', sheet.awardLabel].filter(Boolean).join(' · '),
+      text: joinDetails([sheet.advancesToMiniBos ? 'Mini-BOS' : null, sheet.awardLabel]),
       style: createTextStyle(7.5, 'bold'),
     },
   ].filter(({text}) => text !== '');

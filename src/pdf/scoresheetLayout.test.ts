@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {readPdf} from '../../test/readPdf';
-import {buildProse, buildScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
+import {buildProse, buildSampleScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
 import {MAX_LENGTHS} from '../domain/limits';
 import {PAPER_SIZES} from '../domain/scoresheet';
 import {mapSections, SECTIONS} from '../domain/sections';
@@ -17,7 +17,7 @@ const LONGEST_HEADER = {
 };
 
 function layOutSheet(overrides = {}, comments = {}, paperSize = 'letter') {
-  return layOutScoresheet(buildScoresheet(overrides, comments), paperSize);
+  return layOutScoresheet(buildSampleScoresheet(overrides, comments), paperSize);
 }
 
 function readSheet(overrides = {}, comments = {}, paperSize = 'letter') {
@@ -120,7 +120,9 @@ test.each(PAPER_SIZES)('layOutScoresheet fits any split of 4,000 characters unde
   const splitIndexes = fc.array(fc.integer({min: 0, max: 4000}), {minLength: 4, maxLength: 4});
   const property = fc.property(splitIndexes, indexes => {
     const bounds = [0, ...indexes.sort((first, second) => first - second), 4000];
-    const comments = Object.fromEntries(SECTIONS.map((name, i) => [name, buildProse(bounds[i + 1] - bounds[i])]));
+    const comments = Object.fromEntries(
+      SECTIONS.map((section, index) => [section, buildProse(bounds[index + 1] - bounds[index])]),
+    );
 
     expect(layOutSheet(LONGEST_HEADER, comments, size).truncatedSections).toEqual([]);
   });

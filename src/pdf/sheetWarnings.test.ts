@@ -1,8 +1,8 @@
-import {buildProse, buildScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
+import {buildProse, buildSampleScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
 import {listSheetWarnings} from './sheetWarnings';
 
 function listWarnings(overrides = {}, comments = {}) {
-  return listSheetWarnings(buildScoresheet(overrides, comments), 'letter');
+  return listSheetWarnings(buildSampleScoresheet(overrides, comments), 'letter');
 }
 
 test('listSheetWarnings returns nothing for accented Latin, Greek and Cyrillic', () => {
@@ -55,6 +55,6 @@ test('listSheetWarnings does not load the embedded font', () => {
     });
     const isolatedModule = require('./sheetWarnings');
 
-    expect(isolatedModule.listSheetWarnings(buildScoresheet({judgeName: 'Łucja'}), 'letter')).toEqual([]);
+    expect(isolatedModule.listSheetWarnings(buildSampleScoresheet({judgeName: 'Łucja'}), 'letter')).toEqual([]);
   });
 });

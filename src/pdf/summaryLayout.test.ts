@@ -1,5 +1,5 @@
 import {readPdf} from '../../test/readPdf';
-import {buildFlightSummary, buildSummaryRow} from '../../test/scoresheetBuilders';
+import {buildSampleSummary, buildSummaryRow} from '../../test/scoresheetBuilders';
 import {layOutFlightSummary} from './summaryLayout';
 import {writePdf} from './writePdf';
 
@@ -7,7 +7,7 @@ const ENTRY_NUMBERS = Array.from({length: 200}, (_, index) => `E${index}`);
 const LONGEST_ROWS = ENTRY_NUMBERS.map(entryNumber => buildSummaryRow({entryNumber}));
 
 function readSummary(overrides) {
-  return readPdf(writePdf(layOutFlightSummary(buildFlightSummary(overrides), 'letter'), 'Summary'));
+  return readPdf(writePdf(layOutFlightSummary(buildSampleSummary(overrides), 'letter'), 'Summary'));
 }
 
 test('layOutFlightSummary prints the flight and both judges', async () => {
@@ -31,7 +31,7 @@ test('layOutFlightSummary marks a draft and prints dashes for its null scores', 
 test('layOutFlightSummary fills the mini-BOS box of an advancing entry only', () => {
   const rows = [buildSummaryRow({advancesToMiniBos: true}), buildSummaryRow()];
 
-  const [page] = layOutFlightSummary(buildFlightSummary({rows}), 'letter');
+  const [page] = layOutFlightSummary(buildSampleSummary({rows}), 'letter');
 
   expect(page.commands.filter(({width}) => width <= 7).map(box => box.strokeWidth === null)).toEqual([true, false]);
 });

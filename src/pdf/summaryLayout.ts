@@ -1,4 +1,5 @@
 import type {FlightSummary, FlightSummaryRow, PaperSize} from '../domain/scoresheet';
+import {joinDetails} from '../domain/text';
 import {
   type Block,
   createTextStyle,
@@ -82,7 +83,7 @@ function drawRow(row: FlightSummaryRow, columns: Columns, top: number): Block {
   const y = top + 14;
   const styleWidth = columns.total - 24 - COLUMN_GAP - columns.style;
   const style = drawWrappedText(row.styleLabel, {x: columns.style, y, width: styleWidth}, CELL_STYLE, 3);
-  const result = [row.awardLabel, row.isDraft && 'Draft'].filter(Boolean).join(' · ');
+  const result = joinDetails([row.awardLabel, row.isDraft ? 'Draft' : null]);
   const resultStyle = row.awardLabel === null ? {...LABEL_STYLE, fontSize: CELL_STYLE.fontSize} : BOLD_CELL_STYLE;
   // The score that determines the rank is bold.
   const hasConsensus = row.consensusScore !== null;

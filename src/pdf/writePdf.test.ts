@@ -1,6 +1,6 @@
 import {strFromU8} from 'fflate';
 import {readPdf} from '../../test/readPdf';
-import {buildProse, buildScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
+import {buildProse, buildSampleScoresheet, CYRILLIC_SAMPLE} from '../../test/scoresheetBuilders';
 import {mapSections} from '../domain/sections';
 import {createTextStyle, drawText} from './drawing';
 import metrics from './fonts/metrics.json';
@@ -8,7 +8,7 @@ import {layOutScoresheet} from './scoresheetLayout';
 import {writePdf} from './writePdf';
 
 function writeSheet(overrides = {}, comments = {}) {
-  return writePdf([layOutScoresheet(buildScoresheet(overrides, comments), 'letter').page], 'Entry 1042');
+  return writePdf([layOutScoresheet(buildSampleScoresheet(overrides, comments), 'letter').page], 'Entry 1042');
 }
 
 function buildPage(lines, fontWeight = 'regular') {
@@ -16,12 +16,12 @@ function buildPage(lines, fontWeight = 'regular') {
   return {width: 612, height: 792, commands};
 }
 
-function toSource(bytes) {
+function decodeLatin1(bytes) {
   return strFromU8(bytes, true);
 }
 
 test('writePdf starts with the PDF 1.4 header', () => {
-  expect(toSource(writeSheet()).slice(0, 9)).toBe('%PDF-1.4\n');
+  expect(decodeLatin1(writeSheet()).slice(0, 9)).toBe('%PDF-1.4\n');
 });
 
 test('writePdf writes the pages in order', async () => {
@@ -50,7 +50,7 @@ test('writePdf replaces a lone surrogate in the title', async () => {
 
 // PDF.js repairs a wrong cross-reference table silently, so this test reads the offsets itself.
 test('writePdf points each cross-reference entry at its object', () => {
-  const source = toSource(writeSheet({judgeName: 'Łucja'}));
+  const source = decodeLatin1(writeSheet({judgeName: 'Łucja'}));
   const table = source.slice(Number(/startxref\n(\d+)/.exec(source)[1]));
 
   const objectNumbers = [...table.matchAll(/(\d{10}) 00000 n/g)].map(([, offset]) => parseInt(source.slice(+offset)));
@@ -65,11 +65,11 @@ test('writePdf prints PDF operators in a comment as text', async () => {
 });
 
 test('writePdf embeds no font for WinAnsi text', () => {
-  expect(toSource(writeSheet({judgeName: 'Zoë Šimon', styleLabel: '5B Kölsch'}))).not.toContain('/FontFile2');
+  expect(decodeLatin1(writeSheet({judgeName: 'Zoë Šimon', styleLabel: '5B Kölsch'}))).not.toContain('/FontFile2');
 });
 
 test('writePdf embeds a font for text outside WinAnsi', () => {
-  expect(toSource(writeSheet({judgeName: 'Łucja'}))).toContain('/FontFile2');
+  expect(decodeLatin1(writeSheet({judgeName: 'Łucja'}))).toContain('/FontFile2');
 });
 
 test.each(['Zoë Dvořák-Łęcka', 'Nguyễn Thị Phượng', 'Γιώργος Παπαδόπουλος', 'Ґанна Їжакевич', 'Ọlọ́run G̃uasu'])(

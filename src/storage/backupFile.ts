@@ -3,6 +3,7 @@ import {strToU8} from 'fflate';
 import {z} from 'zod';
 import {decodeText} from '../domain/decodeText';
 import {timestampSchema} from '../domain/fieldSchemas';
+import {REPLACEMENT_CHARACTER} from '../domain/text';
 import {ACTIVE_ENTRY_KEY, COMPACTION_KEY} from './keys';
 import {FORMAT_VERSION, getFormatVersion, parseJson} from './recordFormat';
 import type {RecordStorage} from './RecordStorage';
@@ -54,5 +55,8 @@ export function decodeBackup(bytes: Uint8Array): Backup | BackupProblem {
     return 'newer';
   }
   // `decodeText` yields U+FFFD for invalid bytes, but the judge's own text may contain it too.
-  return text.includes('\ufffd') && !isValidUtf8(bytes) ? 'damaged' : (backupSchema.safeParse(json).data ?? 'damaged');
+  if (text.includes(REPLACEMENT_CHARACTER) && !isValidUtf8(bytes)) {
+    return 'damaged';
+  }
+  return backupSchema.safeParse(json).data ?? 'damaged';
 }

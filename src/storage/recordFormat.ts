@@ -15,7 +15,7 @@ export interface RecordType<Value> {
   getKey(record: Value): string;
 }
 
-export interface ActiveEntry {
+interface ActiveEntry {
   flightId: string;
   entryId: string;
 }
@@ -66,7 +66,7 @@ export function getFormatVersion(json: unknown): number | null {
   return hasVersion && typeof json.formatVersion === 'number' ? json.formatVersion : null;
 }
 
-export type DecodeResult<Value> = {status: 'valid'; record: Value} | {status: 'corrupt' | 'newer'};
+type DecodeResult<Value> = {status: 'valid'; record: Value} | {status: 'corrupt' | 'newer'};
 
 /** A record whose ids disagree with `key` is corrupt, because its next write would go to another key. */
 export function decodeRecord<Value>(type: RecordType<Value>, key: string, text: string): DecodeResult<Value> {

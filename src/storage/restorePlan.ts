@@ -17,7 +17,7 @@ import {DESCRIPTORS_RECORD, ENTRY_RECORD, FLIGHT_RECORD, PROFILE_RECORD, type St
 import {ProtectedRecordError, type RecordStorage} from './RecordStorage';
 import {RestoreDraft} from './RestoreDraft';
 
-export interface MergeCounts {
+interface MergeCounts {
   addedCount: number;
   /** Older on the device than in the backup. */
   updatedCount: number;

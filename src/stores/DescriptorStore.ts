@@ -15,7 +15,7 @@ export function indexDescriptors(customDescriptors: readonly CustomDescriptor[])
 
 export class DescriptorStore {
   private readonly listReference;
-  private readonly index = computed(() => indexDescriptors(this.customDescriptors), {keepAlive: true});
+  private readonly descriptorsByIdValue = computed(() => indexDescriptors(this.customDescriptors), {keepAlive: true});
 
   constructor(private readonly persistence: Persistence) {
     this.listReference = createReference(this.readDescriptors());
@@ -27,7 +27,7 @@ export class DescriptorStore {
 
   /** Built-in and custom. */
   get descriptorsById(): DescriptorsById {
-    return this.index.get();
+    return this.descriptorsByIdValue.get();
   }
 
   addDescriptor(fields: CustomDescriptorFields): boolean {

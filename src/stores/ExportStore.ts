@@ -21,13 +21,12 @@ import type {ProfileStore} from './ProfileStore';
 export type SummaryFormat = 'pdf' | 'csv';
 
 const MIME_TYPES = {pdf: 'application/pdf', csv: 'text/csv', zip: 'application/zip'};
+const DELETED_MESSAGE = 'This is no longer on your device.';
 
 /** Lets the progress bar render between two sheets. */
 function yieldToRenderer(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
-
-const DELETED_MESSAGE = 'This is no longer on your device.';
 
 export class ExportStore {
   constructor(
@@ -46,8 +45,8 @@ export class ExportStore {
 
   /** By entry id. */
   getSheetFileNames({entries, record}: FlightModel): Map<string, string> {
-    const names = entries.map(entry => entry.record);
-    return buildSheetFileNames(names, this.profile.record.name, record.usesUploadFileNames);
+    const entryRecords = entries.map(entry => entry.record);
+    return buildSheetFileNames(entryRecords, this.profile.record.name, record.usesUploadFileNames);
   }
 
   getFlightFileName(
@@ -59,11 +58,11 @@ export class ExportStore {
   }
 
   viewSheet(entry: EntryModel): Promise<void> {
-    return this.delivery.viewFile(this.describeSheetFile(entry));
+    return this.delivery.viewFile(this.buildSheetFile(entry));
   }
 
   exportSheet(entry: EntryModel, method: DeliveryMethod): Promise<boolean> {
-    return this.exportEntries([entry], this.describeSheetFile(entry), method);
+    return this.exportEntries([entry], this.buildSheetFile(entry), method);
   }
 
   /** Exports the sheets of `entries` and the summary as one ZIP. `onProgress` receives the count of finished sheets. */
@@ -88,16 +87,16 @@ export class ExportStore {
       // Level 0: deflating in JavaScript would take longer than all the rest, to save about 10 kB a sheet.
       return zipSync(files, {level: 0, mtime: this.persistence.services.getCurrentTime()});
     };
-    const file = this.describeFlightFile(flight, 'scoresheets', 'zip', buildBytes);
+    const file = this.buildFlightFile(flight, 'scoresheets', 'zip', buildBytes);
     return this.exportEntries(entries, {...file, confirmationTitle: 'Did the scoresheets go out?'}, method);
   }
 
   exportSummary(flight: FlightModel, format: SummaryFormat, method: DeliveryMethod): Promise<boolean> {
-    const file = this.describeFlightFile(flight, 'summary', format, () => this.writeSummary(flight, format));
+    const file = this.buildFlightFile(flight, 'summary', format, () => this.writeSummary(flight, format));
     return this.delivery.deliverFile(file, method);
   }
 
-  /** Marks `entries` exported only after `file` went out. */
+  /** Marks `entries` exported only after `file` is delivered. */
   private async exportEntries(
     entries: readonly EntryModel[],
     file: OutgoingFile,
@@ -134,7 +133,7 @@ export class ExportStore {
     return isSaved;
   }
 
-  private describeSheetFile(entry: EntryModel): OutgoingFile {
+  private buildSheetFile(entry: EntryModel): OutgoingFile {
     return {
       path: `${getEntryDirectory(entry.record)}/${this.getSheetFileNames(entry.flight).get(entry.id)}`,
       mimeType: MIME_TYPES.pdf,
@@ -144,7 +143,7 @@ export class ExportStore {
     };
   }
 
-  private describeFlightFile(
+  private buildFlightFile(
     flight: FlightModel,
     content: 'scoresheets' | 'summary',
     extension: keyof typeof MIME_TYPES,

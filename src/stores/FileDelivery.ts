@@ -33,18 +33,18 @@ export class FileDelivery {
     return this.busyReference.get();
   }
 
-  /** Resolves true only if the file went out. A failure shows a toast. */
+  /** Resolves true only if the file is delivered. A failure shows a toast. */
   deliverFile(file: OutgoingFile, method: DeliveryMethod): Promise<boolean> {
     const {documents} = this.persistence.services;
     const errorTitle = `Could not ${method} ${file.formatLabel}`;
-    return this.useFile(file, errorTitle, async storedFile => {
+    return this.writeAndOpenFile(file, errorTitle, async storedFile => {
       const result = await (method === 'share' ? documents.shareFile(storedFile) : documents.saveFile(storedFile));
       return result === 'unconfirmed' ? this.confirmDelivery(file) : result === 'completed';
     });
   }
 
   async viewFile(file: OutgoingFile): Promise<void> {
-    await this.useFile(file, `Could not open ${file.formatLabel}`, async storedFile => {
+    await this.writeAndOpenFile(file, `Could not open ${file.formatLabel}`, async storedFile => {
       const isOpened = (await this.persistence.services.documents.viewFile(storedFile)) === 'opened';
       if (!isOpened) {
         this.persistence.toasts.showError(
@@ -56,10 +56,10 @@ export class FileDelivery {
     });
   }
 
-  private async useFile(
+  private async writeAndOpenFile(
     file: OutgoingFile,
     errorTitle: string,
-    openSheet: (storedFile: StoredFile) => Promise<boolean>,
+    openSystemSheet: (storedFile: StoredFile) => Promise<boolean>,
   ): Promise<boolean> {
     if (this.isBusy) {
       return false;
@@ -67,7 +67,7 @@ export class FileDelivery {
     this.setBusy(true);
     try {
       const isWritten = await this.persistence.queueFileTask(() => this.writeFile(file));
-      return isWritten && (await openSheet({path: file.path, mimeType: file.mimeType}));
+      return isWritten && (await openSystemSheet({path: file.path, mimeType: file.mimeType}));
     } catch {
       this.persistence.toasts.showError(errorTitle, 'Nothing was changed. Try again.');
       return false;

@@ -5,11 +5,11 @@ export function createReference<Value>(value: Value): IObservableValue<Value> {
   return observable.box(value, {deep: false});
 }
 
-/** Returns `derive` with one computed value a key, so an observer re-renders only when its own key's value changes. */
-export function createSelector<Key, Value>(derive: (key: Key) => Value): (key: Key) => Value {
+/** Wraps `selectValue` in one computed value a key, so an observer re-renders only when its key's value changes. */
+export function createSelector<Key, Value>(selectValue: (key: Key) => Value): (key: Key) => Value {
   const valuesByKey = new Map<Key, IComputedValue<Value>>();
   return key => {
-    const value = valuesByKey.get(key) ?? computed(() => derive(key));
+    const value = valuesByKey.get(key) ?? computed(() => selectValue(key));
     valuesByKey.set(key, value);
     return value.get();
   };

@@ -2,7 +2,7 @@ import {basename} from 'node:path/posix';
 import type {DeliveryResult, DocumentService, PickResult, StoredFile} from '../../src/services';
 import type {FakeFiles} from './FakeFiles';
 
-export interface DeliveredFile extends StoredFile {
+interface DeliveredFile extends StoredFile {
   name: string;
   bytes: Uint8Array;
 }
@@ -36,13 +36,17 @@ export class FakeDocuments implements DocumentService {
   }
 
   async pickFile(maxByteCount: number): Promise<PickResult> {
-    if (!this.pickedBytes) return {status: 'cancelled'};
+    if (!this.pickedBytes) {
+      return {status: 'cancelled'};
+    }
     return this.pickedBytes.length > maxByteCount ? {status: 'tooLarge'} : {status: 'picked', bytes: this.pickedBytes};
   }
 
   private readFile(file: StoredFile): DeliveredFile {
     const bytes = this.files.bytesByPath.get(file.path);
-    if (!bytes) throw new Error(`No file exists at path "${file.path}".`);
+    if (!bytes) {
+      throw new Error(`No file exists at path "${file.path}".`);
+    }
     return {...file, name: basename(file.path), bytes};
   }
 }

@@ -9,7 +9,9 @@ export class FakeFiles implements FileService {
 
   async removePath(path: string): Promise<void> {
     for (const filePath of this.bytesByPath.keys()) {
-      if (`${filePath}/`.startsWith(`${path}/`)) this.bytesByPath.delete(filePath);
+      if (`${filePath}/`.startsWith(`${path}/`)) {
+        this.bytesByPath.delete(filePath);
+      }
     }
   }
 }

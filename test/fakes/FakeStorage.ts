@@ -33,6 +33,8 @@ export class FakeStorage implements KeyValueStorage {
 
   private retainStaleValue(key: string): void {
     const value = this.values.get(key);
-    if (value !== undefined) this.staleValues.push(value);
+    if (value !== undefined) {
+      this.staleValues.push(value);
+    }
   }
 }

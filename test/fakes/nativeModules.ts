@@ -20,12 +20,16 @@ function listTree(path: string) {
 
 function readFile(path: string) {
   const content = deviceFiles.get(path);
-  if (content === undefined) throw createNativeError('ENOENT');
+  if (content === undefined) {
+    throw createNativeError('ENOENT');
+  }
   return content;
 }
 
 function writeFile(path: string, content: string) {
-  if (!directories.has(path.slice(0, path.lastIndexOf('/')))) throw createNativeError('ENOENT');
+  if (!directories.has(path.slice(0, path.lastIndexOf('/')))) {
+    throw createNativeError('ENOENT');
+  }
   deviceFiles.set(path, content);
 }
 
@@ -42,7 +46,9 @@ export const fileModule = {
   writeFile: jest.fn(async (path: string, content: string) => writeFile(path, content)),
   copyFile: async (sourcePath: string, targetPath: string) => writeFile(targetPath, readFile(sourcePath)),
   async unlink(path: string) {
-    if (listTree(path).length === 0) throw createNativeError('ENOENT');
+    if (listTree(path).length === 0) {
+      throw createNativeError('ENOENT');
+    }
     listTree(path).forEach(filePath => deviceFiles.delete(filePath));
   },
 };

@@ -80,3 +80,10 @@ export function restoreBackup({services, stores}, bytes) {
 export function throwDiskError() {
   throw new Error('ENOSPC: no space left on device');
 }
+
+/** Makes each read of `failingKey` throw. Returns the spy. */
+export function injectReadError({storage}, failingKey) {
+  return jest
+    .spyOn(storage, 'getString')
+    .mockImplementation(key => (key === failingKey ? throwDiskError() : storage.values.get(key)));
+}

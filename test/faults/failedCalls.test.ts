@@ -16,12 +16,14 @@ beforeAll(async () => {
 
 /** Performs the step with a fault from call `failedCallIndex` on. Returns null if the step makes fewer calls. */
 async function attemptStep(stepName, fault, failedCallIndex) {
-  const {services, stores, performStep, stateBefore} = journey[stepName].launch();
+  const {services, stores, performStep, stateBefore} = journey[stepName].launchApp();
   let callCount = 0;
   const removeFault = interceptCalls(services, methodName => {
     const callIndex = callCount++;
     const isPersistent = callIndex > failedCallIndex && PERSISTENT_METHODS[fault].includes(methodName);
-    if (callIndex === failedCallIndex || isPersistent) throwDiskError();
+    if (callIndex === failedCallIndex || isPersistent) {
+      throwDiskError();
+    }
   });
   const isAcknowledged = await performStep();
   const screenState = readState(stores);
@@ -34,8 +36,11 @@ async function attemptStep(stepName, fault, failedCallIndex) {
 
 async function attemptEachCall(stepName, fault) {
   const attempts = [];
-  let attempt;
-  while ((attempt = await attemptStep(stepName, fault, attempts.length))) attempts.push(attempt);
+  let attempt = await attemptStep(stepName, fault, 0);
+  while (attempt !== null) {
+    attempts.push(attempt);
+    attempt = await attemptStep(stepName, fault, attempts.length);
+  }
   return attempts;
 }
 
@@ -78,7 +83,9 @@ describe.each(Object.keys(PERSISTENT_METHODS))('%s at each call', fault => {
 
     test('shows what is stored, or says what it could not read', () => {
       for (const {screenState, storedState, toast} of [...refusedAttempts, ...acknowledgedAttempts]) {
-        if (!toast?.title.startsWith('Could not read a saved')) expect(screenState).toEqual(storedState);
+        if (!toast?.title.startsWith('Could not read a saved')) {
+          expect(screenState).toEqual(storedState);
+        }
       }
     });
   });

@@ -1,10 +1,8 @@
 import {setAnswer, setRating} from '../../src/domain/answerEdits';
 import {FLIGHT_DEFAULTS} from '../../src/domain/flight';
 import {markReviewed, setSectionComment} from '../../src/domain/results';
-import {REVIEWED, seedServices} from '../seed';
+import {DEFAULT_SETUP, REVIEWED, seedServices} from '../seed';
 import {advanceClock, cloneServices, launchStores, readState} from './device';
-
-const SETUP = {styleId: '21A', baseStyleId: null, specialInfo: null, isBottleAcceptable: true, bottleNotes: null};
 
 const getFlight = stores => stores.flights.flights.find(({record}) => record.date === '2027-03-14');
 const getEntry = (stores, number) => getFlight(stores).entries.find(({record}) => record.entryNumber === number);
@@ -24,7 +22,7 @@ const STEPS = {
   'adding a flight': stores =>
     stores.flights.addFlight({...FLIGHT_DEFAULTS, name: 'Table 9', date: '2027-03-13', position: 'A'}),
   'importing a list': stores =>
-    getFlight(stores).addEntries(['7', '8', '9'].map(entryNumber => ({...SETUP, entryNumber}))),
+    getFlight(stores).addEntries(['7', '8', '9'].map(entryNumber => ({...DEFAULT_SETUP, entryNumber}))),
   'answering a descriptor': stores => answerDescriptor(getEntry(stores, '7'), getDescriptor(stores).id, 2),
   'opening a step': stores => getEntry(stores, '7').showSection('overall'),
   'rating an entry': stores =>
@@ -32,14 +30,15 @@ const STEPS = {
   'typing a comment': stores => getEntry(stores, '7').applyEdit(record => setSectionComment(record, 'aroma', 'Half a')),
   'renaming a descriptor': stores =>
     stores.descriptorLibrary.updateDescriptor(getDescriptor(stores), {...getDescriptor(stores), name: 'Kumquat'}),
-  'changing the style': stores => getEntry(stores, '101').updateSetup({...SETUP, entryNumber: '101', styleId: '15B'}),
+  'changing the style': stores =>
+    getEntry(stores, '101').updateSetup({...DEFAULT_SETUP, entryNumber: '101', styleId: '15B'}),
   'marking an entry reviewed': stores => getEntry(stores, '101').applyEdit(markReviewed),
   'sharing a sheet': stores => stores.exporter.exportSheet(getEntry(stores, '101'), 'share'),
   'changing the table position': stores => getFlight(stores).updateFlight({position: 'B'}),
   'saving a flight': stores =>
     stores.exporter.exportFlight(getFlight(stores), getFlight(stores).finalizedEntries, 'save', () => undefined),
   'sharing a summary': stores => stores.exporter.exportSummary(getFlight(stores), 'csv', 'share'),
-  'renumbering an entry': stores => getEntry(stores, '102').updateSetup({...SETUP, entryNumber: '201'}),
+  'renumbering an entry': stores => getEntry(stores, '102').updateSetup({...DEFAULT_SETUP, entryNumber: '201'}),
   'saving a backup': stores => stores.backups.saveBackup(),
   'reordering entries': stores => getFlight(stores).moveEntry(getEntry(stores, '8'), 0),
   'deleting an entry': stores => getFlight(stores).deleteEntry(getEntry(stores, '201')),
@@ -72,10 +71,12 @@ export async function recordJourney() {
   let backupBytes = null;
   for (const stepName of STEP_NAMES) {
     advanceClock(services, 1);
-    const launch = launchStep.bind(null, stepName, services, backupBytes);
-    const attempt = launch();
-    if (!(await attempt.performStep())) throw new Error(`Step "${stepName}" failed without a fault.`);
-    steps[stepName] = {launch, stateAfter: readState(attempt.stores)};
+    const launchApp = launchStep.bind(null, stepName, services, backupBytes);
+    const attempt = launchApp();
+    if (!(await attempt.performStep())) {
+      throw new Error(`Step "${stepName}" failed without a fault.`);
+    }
+    steps[stepName] = {launchApp, stateAfter: readState(attempt.stores)};
     services = attempt.services;
     backupBytes = services.documents.savedFiles.find(({name}) => name.endsWith('.json'))?.bytes ?? backupBytes;
   }

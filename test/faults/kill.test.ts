@@ -11,7 +11,9 @@ beforeAll(async () => {
 async function captureKillPoints(services, operation) {
   const killPoints = [];
   const removeInterception = interceptCalls(services, methodName => {
-    if (methodName !== 'getString') killPoints.push(cloneServices(services));
+    if (methodName !== 'getString') {
+      killPoints.push(cloneServices(services));
+    }
   });
   await operation();
   removeInterception();
@@ -19,7 +21,7 @@ async function captureKillPoints(services, operation) {
 }
 
 async function captureStep(stepName) {
-  const {services, performStep, stateBefore} = journey[stepName].launch();
+  const {services, performStep, stateBefore} = journey[stepName].launchApp();
   return {killPoints: await captureKillPoints(services, performStep), stateBefore, ...journey[stepName]};
 }
 

@@ -5,13 +5,13 @@ import {
   cloneServices,
   editStoredRecord,
   getFirstEntry,
+  injectReadError,
   launchStores,
   listBackupValues,
   readState,
   readStoredState,
   restoreBackup,
   saveBackup,
-  throwDiskError,
 } from './device';
 
 const FULL_PROFILE = {name: 'Dana Reyes', judgeId: 'A1234', rank: 'National', email: 'dana@example.org'};
@@ -200,11 +200,9 @@ describe('profile', () => {
   test('a declined restore does not expose a profile whose read failed to overwriting', async () => {
     const {earlierDevice, laterDevice} = seedDevices();
     const {services} = laterDevice;
-    jest
-      .spyOn(services.storage, 'getString')
-      .mockImplementation(key => (key === 'profile' ? throwDiskError() : services.storage.values.get(key)));
+    const spy = injectReadError(services, 'profile');
     const device = launchStores(services);
-    services.storage.getString.mockRestore();
+    spy.mockRestore();
     services.dialogs.answer = false;
     await transferBackup(earlierDevice, device);
 

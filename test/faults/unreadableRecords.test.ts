@@ -4,6 +4,7 @@ import {JUDGED, REVIEWED, seedDescriptor, seedEntry, seedServices} from '../seed
 import {
   editStoredRecord,
   getFirstEntry,
+  injectReadError,
   launchStores,
   listBackupValues,
   readState,
@@ -104,15 +105,12 @@ describe.each(['profile', 'descriptor library', 'shortcut to the last entry', 'f
 
 test('a profile whose read failed is not overwritten', () => {
   const {services} = seedRecords();
-  const readValue = key => services.storage.values.get(key);
-  jest
-    .spyOn(services.storage, 'getString')
-    .mockImplementation(key => (key === 'profile' ? throwDiskError() : readValue(key)));
+  injectReadError(services, 'profile');
   const stores = openStores(services);
 
   stores.profile.updateProfile({paperSize: 'a4'});
 
-  expect(readValue('profile')).toContain('Dana Reyes');
+  expect(services.storage.values.get('profile')).toContain('Dana Reyes');
 });
 
 test('a descriptor that an entry of a newer version uses cannot be deleted', () => {

@@ -1,6 +1,5 @@
-import {buildEvaluation, buildStyle} from '../../../test/builders';
+import {buildContext, buildCustomDescriptor, buildEvaluation, buildStyle} from '../../../test/builders';
 import {BUILT_IN_DESCRIPTORS} from '../../guidelines/descriptorCatalog';
-import {convertToDescriptor} from '../customDescriptor';
 import {listAdvice} from './advice';
 
 function listAdviceIds(answers, styleOverrides = {}, descriptors = BUILT_IN_DESCRIPTORS) {
@@ -40,12 +39,11 @@ test('listAdvice counts absorbed deductions in the order of causes', () => {
 });
 
 test('listAdvice treats custom descriptors of one name in two sections as one cause', () => {
-  const descriptors = [
-    convertToDescriptor({id: 'custom-1', name: 'Yuzu', section: 'aroma', defaultAppropriate: false}),
-    convertToDescriptor({id: 'custom-2', name: 'yuzu', section: 'flavor', defaultAppropriate: false}),
-  ];
+  const aromaYuzu = buildCustomDescriptor('Yuzu', {section: 'aroma', defaultAppropriate: false});
+  const flavorYuzu = buildCustomDescriptor('yuzu', {section: 'flavor', defaultAppropriate: false});
+  const {descriptors} = buildContext({customDescriptors: [aromaYuzu, flavorYuzu]});
 
-  const ids = listAdviceIds({'custom-1': 1, 'custom-2': 1}, {}, new Map(descriptors.map(item => [item.id, item])));
+  const ids = listAdviceIds({[aromaYuzu.id]: 1, [flavorYuzu.id]: 1}, {}, descriptors);
 
   expect(ids).toEqual(['custom:yuzu']);
 });

@@ -1,8 +1,7 @@
-import type {Assessment} from '../assessment';
+import {getValueLabel, listDescriptorIds, type Assessment} from '../assessment';
 import {joinWords} from '../text';
-import {buildAttributeClauses, formatRemark, isUnremarkable, listIds} from './attributeClauses';
+import {buildAttributeClauses, formatRemark, isUnremarkable} from './attributeClauses';
 import {joinClauses} from './clause';
-import {getLabel} from './nouns';
 import {getRemark, isAbsent} from './remark';
 import {fillTemplate} from './template';
 import {buildSentence, type Sentence, type Writer} from './writer';
@@ -11,7 +10,7 @@ import {buildSentence, type Sentence, type Writer} from './writer';
 type AssessmentsByKey = Partial<Record<string, Assessment>>;
 
 function formatAdjective(writer: Writer, assessment: Assessment): string {
-  const label = getLabel(assessment);
+  const label = getValueLabel(assessment);
   if (assessment.descriptor.key === 'hue') {
     return fillTemplate(writer.sections.appearance.hue, {label});
   }
@@ -27,16 +26,16 @@ function writeBeerAndHead(writer: Writer, beerParts: Assessment[], headParts: As
   const slots = {
     // The color "opaque black" already states the clarity "opaque".
     beer: joinWords(adjectives.filter(adjective => adjective !== 'opaque' || adjectives[0] !== 'opaque black')),
-    head: headParts.map(getLabel).join(' '),
+    head: headParts.map(getValueLabel).join(' '),
   };
   const singleVariants = beerParts.length > 0 ? beer : head;
   const variants = beerParts.length > 0 && headParts.length > 0 ? beerAndHead : singleVariants;
-  return [buildSentence(writer.fillVariant(variants, slots), listIds([...beerParts, ...headParts]))];
+  return [buildSentence(writer.fillVariant(variants, slots), listDescriptorIds([...beerParts, ...headParts]))];
 }
 
 function writeFoam(writer: Writer, foamParts: Assessment[], {head_size, retention}: AssessmentsByKey): Sentence[] {
   const templates = writer.sections.appearance;
-  const adjectives = foamParts.map(getLabel);
+  const adjectives = foamParts.map(getValueLabel);
   const formatFoam = (noun: string): string =>
     head_size !== undefined && isAbsent(head_size) ? `any ${noun} that forms` : `the ${noun}`;
   const slots = {
@@ -46,10 +45,12 @@ function writeFoam(writer: Writer, foamParts: Assessment[], {head_size, retentio
     retention: retention && templates.retentionByValue[retention.value],
   };
   if (retention === undefined) {
-    return foamParts.length > 0 ? [buildSentence(writer.fillVariant(templates.foam, slots), listIds(foamParts))] : [];
+    return foamParts.length > 0
+      ? [buildSentence(writer.fillVariant(templates.foam, slots), listDescriptorIds(foamParts))]
+      : [];
   }
   const text = writer.fillVariant(foamParts.length > 0 ? templates.foamAndRetention : templates.retention, slots);
-  return [buildSentence(text + formatRemark(writer, retention), listIds([...foamParts, retention]))];
+  return [buildSentence(text + formatRemark(writer, retention), listDescriptorIds([...foamParts, retention]))];
 }
 
 /** Returns no sentence for an answer that the description of the beer, the head or the foam states. */
@@ -62,7 +63,7 @@ function writeRemarkable(writer: Writer, assessment: Assessment | undefined): Se
   }
   const {absentHead, missingHead} = writer.sections.appearance;
   const text = writer.fillVariant(getRemark(assessment) === 'missing' ? missingHead : absentHead);
-  return [buildSentence(text, listIds([assessment]))];
+  return [buildSentence(text, listDescriptorIds([assessment]))];
 }
 
 /** Describes the beer, then its head. An attribute with a remark leaves the description for a sentence of its own. */

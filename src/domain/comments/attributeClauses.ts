@@ -1,8 +1,7 @@
-import type {Assessment} from '../assessment';
+import {getValueLabel, listDescriptorIds, type Assessment} from '../assessment';
+import {groupItems, type Group} from '../groupItems';
 import {joinWords} from '../text';
 import type {Clause} from './clause';
-import {groupItems, type Group} from './groupItems';
-import {getLabel} from './nouns';
 import {getRemark, isAbsent} from './remark';
 import type {Slots} from './template';
 import {ATTRIBUTE_WORDING} from './templates/attributeWording';
@@ -11,10 +10,6 @@ import type {Writer} from './writer';
 /** Whether `assessment` is an answer that can share a clause, because it needs no remark and no negation. */
 export function isUnremarkable(assessment: Assessment | undefined): assessment is Assessment {
   return assessment !== undefined && getRemark(assessment) === null && !isAbsent(assessment);
-}
-
-export function listIds(assessments: readonly Assessment[]): string[] {
-  return assessments.map(({descriptor}) => descriptor.id);
 }
 
 /** Returns the remark on `assessment` as the end of a sentence, or '' if it has none. */
@@ -33,7 +28,7 @@ export function formatRemark(writer: Writer, assessment: Assessment): string {
 }
 
 function formatComplement(assessment: Assessment): string {
-  const label = getLabel(assessment);
+  const label = getValueLabel(assessment);
   return ATTRIBUTE_WORDING[assessment.descriptor.key]?.complements?.[label] ?? label;
 }
 
@@ -57,7 +52,7 @@ function buildClause(writer: Writer, group: Group<Assessment>): Clause {
   const [first] = group;
   const variants = statementsByKeys[group.map(({descriptor}) => descriptor.key).join(' ')] ?? statement;
   return {
-    descriptorIds: listIds(group),
+    descriptorIds: listDescriptorIds(group),
     writeMain: () => writer.fillVariant(variants, buildSlots(group)) + formatRemark(writer, first),
     writeContinuation: () => writer.fillVariant(statementContinuation, buildSlots(group)) + formatRemark(writer, first),
     isContinuable: group.length === 1 && isUnremarkable(first),

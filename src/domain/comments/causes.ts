@@ -1,8 +1,8 @@
 import type {Assessment} from '../assessment';
 import type {Evaluation} from '../evaluation';
+import {groupItems} from '../groupItems';
 import type {StyleProfile} from '../style';
 import {getAdviceId} from './adviceIds';
-import {groupItems} from './groupItems';
 
 /** What one piece of advice addresses. */
 export interface Cause {

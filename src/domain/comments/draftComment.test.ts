@@ -1,5 +1,4 @@
-import {buildEvaluation, buildStyle} from '../../../test/builders';
-import {convertToDescriptor} from '../customDescriptor';
+import {buildContext, buildCustomDescriptor, buildEvaluation, buildStyle} from '../../../test/builders';
 import {draftComment, draftSentence} from './draftComment';
 
 test.each(['aroma', 'appearance', 'flavor', 'mouthfeel', 'overall'])(
@@ -182,8 +181,9 @@ test.each([
   ['Dr. Pepper', '“Dr. Pepper”'],
   ['???', '“???”'],
 ])('draftComment prints the custom descriptor %s as %s', (name, expected) => {
-  const descriptor = convertToDescriptor({id: 'custom-1', name, section: 'flavor', defaultAppropriate: true});
-  const evaluation = buildEvaluation({descriptors: new Map([['custom-1', descriptor]]), answers: {'custom-1': 2}});
+  const descriptor = buildCustomDescriptor(name);
+  const {descriptors} = buildContext({customDescriptors: [descriptor]});
+  const evaluation = buildEvaluation({descriptors, answers: {[descriptor.id]: 2}});
 
   expect(draftComment(evaluation, 'flavor')).toBe(`The palate shows moderate ${expected} character.`);
 });

@@ -1,10 +1,9 @@
-import type {Assessment} from '../assessment';
+import {getValueLabel, type Assessment} from '../assessment';
+import {groupItems, type Group} from '../groupItems';
 import {joinWords} from '../text';
 import {formatRemark} from './attributeClauses';
 import type {Clause} from './clause';
 import type {Finding} from './findings';
-import {groupItems, type Group} from './groupItems';
-import {getLabel} from './nouns';
 import {joinPhrases, type Slots, type Variants} from './template';
 import type {Relation} from './templateSet';
 import type {Writer} from './writer';
@@ -24,7 +23,7 @@ function isPlural(group: Group<Finding>): boolean {
   return group.length > 1 || group[0].assessment.descriptor.group === 'esters';
 }
 
-function listDescriptorIds(group: Group<Finding>): string[] {
+function listStatedIds(group: Group<Finding>): string[] {
   return group.flatMap(({descriptorIds}) => descriptorIds);
 }
 
@@ -41,7 +40,7 @@ function groupFindings(findings: readonly Finding[], maxSize: number): Group<Fin
 function formatDetails(details: readonly Assessment[]): string {
   const sortedDetails = [...details].sort((first, second) => second.value - first.value);
   const phrases = groupItems(sortedDetails, ({value}) => value).map(
-    group => `${getLabel(group[0])} ${joinWords(group.map(({descriptor}) => descriptor.term))} notes`,
+    group => `${getValueLabel(group[0])} ${joinWords(group.map(({descriptor}) => descriptor.term))} notes`,
   );
   return joinPhrases(phrases);
 }
@@ -55,7 +54,7 @@ function formatLevelsAndNouns(level: string, nouns: readonly string[]): string {
 }
 
 function buildSlots(group: Group<Finding>, nouns = group.map(({noun}) => noun)): Slots {
-  const level = getLabel(group[0].assessment);
+  const level = getValueLabel(group[0].assessment);
   const subject = `the ${joinPhrases(nouns)}`;
   const complement = `${['', 'both '][group.length - 1] ?? 'all '}${level}`;
   return {
@@ -87,9 +86,9 @@ export function buildPerceptionClauses(writer: Writer, findings: readonly Findin
   const groups = groupFindings(findings, MAX_FINDINGS_PER_CLAUSE);
   return groups.map((group, index) => {
     const [{assessment, remark}] = group;
-    const descriptorIds = listDescriptorIds(group);
+    const descriptorIds = listStatedIds(group);
     const hasDetails = group[0].details.length > 0;
-    // An image such as "leads" or "in the background" would clash with the remark.
+    // Wording such as "leads" or "in the background" would clash with the remark.
     if (remark !== null) {
       return {
         descriptorIds,
@@ -117,16 +116,18 @@ export function buildPerceptionClauses(writer: Writer, findings: readonly Findin
 /** States what is absent, then what is absent although the style expects it. */
 export function buildAbsenceClauses(writer: Writer, findings: readonly Finding[]): Clause[] {
   const {absent, absentContinuation, missing} = writer.sections;
-  const sortedFindings = [...findings].sort((first, second) => Number(!!first.remark) - Number(!!second.remark));
+  const sortedFindings = [...findings].sort(
+    (first, second) => Number(first.remark !== null) - Number(second.remark !== null),
+  );
   return groupItems(sortedFindings, ({remark}) => remark, MAX_ABSENCES_PER_CLAUSE).map(group => {
     const isMissing = group[0].remark === 'missing';
     const nouns = group.map(({noun}) => noun);
     const slots = {nouns: joinPhrases(nouns, 'or'), expectedNouns: joinPhrases(nouns)};
-    const write = (variants: Variants): string => writer.fillVariant(variants, slots);
+    const writeClause = (variants: Variants): string => writer.fillVariant(variants, slots);
     return {
-      descriptorIds: listDescriptorIds(group),
-      writeMain: () => write(isMissing ? missing : absent),
-      writeContinuation: isMissing ? undefined : () => write(absentContinuation),
+      descriptorIds: listStatedIds(group),
+      writeMain: () => writeClause(isMissing ? missing : absent),
+      writeContinuation: isMissing ? undefined : () => writeClause(absentContinuation),
       isContinuable: false,
     };
   });
@@ -144,12 +145,12 @@ export function buildFaultClauses(writer: Writer, findings: readonly Finding[]):
   const groups = groupFindings(findings, MAX_FAULTS_PER_CLAUSE);
   return groups.map((group, index) => {
     const [{remark}] = group;
-    const write = (variants: Variants): string =>
+    const writeClause = (variants: Variants): string =>
       writer.fillVariant(variants, buildSlots(group, group.map(formatFaultNoun)), isPlural(group));
     return {
-      descriptorIds: listDescriptorIds(group),
-      writeMain: () => write(remark === null || remark === 'missing' ? faults.tolerated : faults[remark]),
-      writeContinuation: () => write(faultContinuation),
+      descriptorIds: listStatedIds(group),
+      writeMain: () => writeClause(remark === null || remark === 'missing' ? faults.tolerated : faults[remark]),
+      writeContinuation: () => writeClause(faultContinuation),
       isContinuable: groups[index + 1]?.[0].remark === remark,
     };
   });

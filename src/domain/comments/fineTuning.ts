@@ -1,9 +1,8 @@
-import type {Assessment} from '../assessment';
+import {isOffStyle, type Assessment} from '../assessment';
 import type {Evaluation} from '../evaluation';
 import {groupByAdvice} from './causes';
-import {isOffStyle} from './remark';
 
-export interface Suggestion {
+interface Suggestion {
   adviceId: string;
   /** The answers that the advice names. */
   assessments: readonly Assessment[];
@@ -52,20 +51,22 @@ function applyRules(rules: Record<string, Predicate>, assessments: readonly Asse
 
 export function listAdjustments(assessments: readonly Assessment[]): Suggestion[] {
   // What the judge approved explicitly needs no adjustment.
-  const adjustable = assessments.filter(({appropriate}) => appropriate === null);
-  const adjustments = applyRules(ADJUSTMENT_RULES, adjustable);
+  const adjustableAssessments = assessments.filter(({appropriate}) => appropriate === null);
+  const adjustments = applyRules(ADJUSTMENT_RULES, adjustableAssessments);
   // A drier finish and a fuller body take opposite changes.
-  const isDrying = adjustments.some(({adviceId}) => adviceId === 'tune.finish');
-  return adjustments.filter(({adviceId}) => !(isDrying && adviceId === 'tune.body')).slice(0, MAX_ADJUSTMENT_COUNT);
+  const hasFinishAdjustment = adjustments.some(({adviceId}) => adviceId === 'tune.finish');
+  return adjustments
+    .filter(({adviceId}) => !(hasFinishAdjustment && adviceId === 'tune.body'))
+    .slice(0, MAX_ADJUSTMENT_COUNT);
 }
 
 /** Returns what could still improve a beer without a deduction. */
 export function listFineTuning({assessments, style}: Evaluation): Suggestion[] {
-  const [storage = {adviceId: 'tune.packaging', assessments: []}] = applyRules(STORAGE_RULES, assessments);
+  const [storageSuggestion = {adviceId: 'tune.packaging', assessments: []}] = applyRules(STORAGE_RULES, assessments);
   return [
     ...groupByAdvice(assessments.filter(isOffStyle), style),
     ...listAdjustments(assessments),
-    storage,
+    storageSuggestion,
     ...(style.isOpenEnded ? [] : [{adviceId: 'tune.comparison', assessments: []}]),
   ];
 }

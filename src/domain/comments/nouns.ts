@@ -1,13 +1,7 @@
-import type {Assessment} from '../assessment';
 import {getAttributeId, type Descriptor} from '../descriptor';
-import {getScaleLabel} from '../scales';
+import {groupItems, type Group} from '../groupItems';
 import {joinWords, normalizeSearchText} from '../text';
-import {groupItems, type Group} from './groupItems';
 import {joinPhrases} from './template';
-
-export function getLabel({scale, value}: Assessment): string {
-  return getScaleLabel(scale, value);
-}
 
 /** Returns `descriptor.term`. A custom term can be any part of speech, so it is quoted in front of a mass noun. */
 export function formatTerm({kind, term}: Descriptor): string {
@@ -36,25 +30,25 @@ export function formatNoun(descriptors: Group<Descriptor>, conjunction = 'and'):
   return `${terms} ${descriptor.group === 'hops' ? 'hop' : 'malt'} character`;
 }
 
-function formatOverallNoun(family: Group<Descriptor>): string {
-  const [{group, section}] = family;
+function formatOverallNoun(descriptors: Group<Descriptor>): string {
+  const [{group, section}] = descriptors;
   if (group !== 'malt' && group !== 'hops' && group !== 'esters') {
-    return formatTerm(family[0]);
+    return formatTerm(descriptors[0]);
   }
   const headNoun = {malt: 'malt', hops: 'hop', esters: 'ester'}[group];
-  const terms = new Set(family.filter(({kind}) => kind === 'subdescriptor').map(formatTerm));
+  const terms = new Set(descriptors.filter(({kind}) => kind === 'subdescriptor').map(formatTerm));
   if (terms.size > 0) {
     const modifier = joinWords([...terms]);
     return group === 'esters' ? `${modifier} character` : `${modifier} ${headNoun} character`;
   }
-  const isOneSection = group !== 'esters' && family.every(descriptor => descriptor.section === section);
+  const isOneSection = group !== 'esters' && descriptors.every(descriptor => descriptor.section === section);
   return `${headNoun} ${isOneSection ? section : 'character'}`;
 }
 
 /** Names `descriptors` of any sections, each once, with mass nouns that are unambiguous outside their own comment. */
 export function formatOverallNouns(descriptors: readonly Descriptor[]): string {
-  const families = groupItems(descriptors, descriptor =>
+  const descriptorGroups = groupItems(descriptors, descriptor =>
     getAttributeId(descriptor) === null ? normalizeSearchText(descriptor.term) : descriptor.group,
   );
-  return joinPhrases(families.map(formatOverallNoun));
+  return joinPhrases(descriptorGroups.map(formatOverallNoun));
 }

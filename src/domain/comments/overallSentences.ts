@@ -75,10 +75,10 @@ function formatCauses(writer: Writer, causes: readonly Cause[]): string | undefi
 
 function formatStrengths(writer: Writer, assessments: readonly Assessment[], adviceIds: string[]): string | undefined {
   // Praise for an attribute would contradict printed advice to change it.
-  const adjusted = listAdjustments(assessments)
+  const adjustedAssessments = listAdjustments(assessments)
     .filter(({adviceId}) => adviceIds.includes(adviceId))
     .flatMap(suggestion => suggestion.assessments);
-  const strengths = listStrengths(assessments, adjusted);
+  const strengths = listStrengths(assessments, adjustedAssessments);
   return strengths.length > 0
     ? writer.fillVariant(writer.overall.strengths, {nouns: joinPhrases(strengths)}, strengths.length > 1)
     : undefined;

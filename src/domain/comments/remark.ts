@@ -24,7 +24,3 @@ export function getRemark(assessment: Assessment): Remark | null {
       return verdict;
   }
 }
-
-export function isOffStyle({verdict}: Assessment): boolean {
-  return verdict !== 'inStyle' && verdict !== 'unspecified';
-}

@@ -1,9 +1,9 @@
-import type {Assessment} from '../assessment';
+import {isOffStyle, type Assessment} from '../assessment';
 import {getAttributeId} from '../descriptor';
+import {groupItems} from '../groupItems';
 import {computeDistance} from '../scales';
-import {groupItems} from './groupItems';
 import {formatOverallNouns} from './nouns';
-import {isAbsent, isOffStyle} from './remark';
+import {isAbsent} from './remark';
 
 const MAX_STRENGTH_COUNT = 3;
 
@@ -53,8 +53,11 @@ function computePriority(assessment: Assessment): number {
   return index === -1 ? 0 : SUPPORTING_KEYS.length - index;
 }
 
-/** Returns nouns for the in-style answers that matter most to the style. `adjusted`: answers that advice changes. */
-export function listStrengths(assessments: readonly Assessment[], adjusted: readonly Assessment[]): string[] {
+/** Returns nouns for the in-style answers that matter most to the style. Advice changes `adjustedAssessments`. */
+export function listStrengths(
+  assessments: readonly Assessment[],
+  adjustedAssessments: readonly Assessment[],
+): string[] {
   const offStyleDescriptors = assessments.filter(isOffStyle).map(({descriptor}) => descriptor);
   // Malt and hops are named with their section, so one can be praised while the other is off style.
   const exclusions = new Set([
@@ -64,7 +67,7 @@ export function listStrengths(assessments: readonly Assessment[], adjusted: read
       ...(descriptor.group === 'esters' ? ['esters'] : []),
       ...(CONFLICTING_KEYS[descriptor.key] ?? []),
     ]),
-    ...adjusted.flatMap(({descriptor: {key}}) => [key, ...(CONFLICTING_KEYS[key] ?? [])]),
+    ...adjustedAssessments.flatMap(({descriptor: {key}}) => [key, ...(CONFLICTING_KEYS[key] ?? [])]),
   ]);
   const candidates = assessments
     .filter(assessment => computePriority(assessment) > 0)
@@ -74,8 +77,8 @@ export function listStrengths(assessments: readonly Assessment[], adjusted: read
       const {id, key, group} = descriptor;
       return ![getAttributeId(descriptor) ?? id, key, group ?? key].some(name => exclusions.has(name));
     });
-  const families = groupItems(candidates, descriptor =>
+  const descriptorGroups = groupItems(candidates, descriptor =>
     getAttributeId(descriptor) ? descriptor.group : descriptor.key,
   );
-  return families.slice(0, MAX_STRENGTH_COUNT).map(formatOverallNouns);
+  return descriptorGroups.slice(0, MAX_STRENGTH_COUNT).map(formatOverallNouns);
 }

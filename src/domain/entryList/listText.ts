@@ -1,4 +1,5 @@
 import {MAX_ENTRIES_PER_FLIGHT, MAX_ENTRY_LIST_BYTES} from '../limits';
+import {REPLACEMENT_CHARACTER} from '../text';
 
 /** Both limits bound the work per list, and are far above what a list of one flight needs. */
 const MAX_LINE_COUNT = 10 * MAX_ENTRIES_PER_FLIGHT;
@@ -18,7 +19,6 @@ const DOCUMENT_FORMATS = [
 const BINARY_CHARACTER = /[\u0000-\u0008\u000e-\u0019\u001b-\u001f]/;
 // eslint-disable-next-line no-control-regex -- U+001A is the DOS end-of-file marker.
 const INVISIBLE_CHARACTERS = /[\u001a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
-const REPLACEMENT_CHARACTER = '\ufffd';
 const SAVE_AS_TEXT_ADVICE = 'Save the list as “CSV UTF-8”, or copy the entries and paste them here.';
 
 /** Returns the message that refuses `text` for its size or its file format. */
@@ -50,9 +50,9 @@ export function hasContent(line: string): boolean {
 
 /** Returns the message that refuses `lines` for their encoding, length or count. */
 export function findLineProblem(lines: readonly string[]): string | null {
-  const garbledIndex = lines.findIndex(line => line.includes(REPLACEMENT_CHARACTER));
-  if (garbledIndex >= 0) {
-    return `Line ${garbledIndex + 1} has letters that can’t be read, because the list was not saved as UTF-8. ${SAVE_AS_TEXT_ADVICE}`;
+  const undecodableLineIndex = lines.findIndex(line => line.includes(REPLACEMENT_CHARACTER));
+  if (undecodableLineIndex >= 0) {
+    return `Line ${undecodableLineIndex + 1} has letters that can’t be read, because the list was not saved as UTF-8. ${SAVE_AS_TEXT_ADVICE}`;
   }
   const longLineIndex = lines.findIndex(line => line.length > MAX_LINE_LENGTH);
   if (longLineIndex >= 0) {

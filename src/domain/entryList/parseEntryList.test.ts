@@ -149,7 +149,7 @@ test('parseEntryList reports every line with content exactly once for arbitrary 
       const text = `1 21A\n${fragments.join('')}`;
       const {rows, skippedLines} = parseEntryList(text, STYLES);
 
-      const reportedLines = [...rows, ...skippedLines].sort((a, b) => a.lineNumber - b.lineNumber);
+      const reportedLines = [...rows, ...skippedLines].sort((left, right) => left.lineNumber - right.lineNumber);
       expect(removeLayout(reportedLines.map(line => line.sourceText ?? line.text).join(''))).toBe(removeLayout(text));
     }),
     {seed: 1, numRuns: 500},

@@ -26,17 +26,17 @@ export interface SkippedLine {
   text: string;
 }
 
-export type EntryListResult =
+type EntryListResult =
   {status: 'parsed'; rows: EntryListRow[]; skippedLines: SkippedLine[]} | {status: 'refused'; message: string};
 
 const NO_ENTRIES_MESSAGE =
   'No entries found. Put one entry on each line: its number, then its style, such as “1042 21A”.';
 const TOO_MANY_ENTRIES_MESSAGE = `This list has more than ${MAX_ENTRIES_PER_FLIGHT} entries, the most that a flight holds. Split it into smaller flights.`;
 
-function readEntry(record: ListRecord, columns: Columns | null, index: StyleIndex): EntryFields | null {
+function readEntry(record: ListRecord, columns: Columns | null, styleIndex: StyleIndex): EntryFields | null {
   // A single cell under a header is a footer, or an entry that was typed without delimiters.
   const isTableRow = columns !== null && record.cells.filter(hasContent).length > 1;
-  return isTableRow ? readTableEntry(record, columns, index) : readTypedEntry(record, index);
+  return isTableRow ? readTableEntry(record, columns, styleIndex) : readTypedEntry(record, styleIndex);
 }
 
 function buildRow({lineNumber, sourceText}: ListRecord, fields: EntryFields): EntryListRow {
@@ -63,14 +63,14 @@ export function parseEntryList(text: string, styles: readonly Style[]): EntryLis
     return {status: 'refused', message: lineProblem};
   }
 
-  const index = buildStyleIndex(styles);
+  const styleIndex = buildStyleIndex(styles);
   const rows: EntryListRow[] = [];
   const skippedLines: SkippedLine[] = [];
   let columns: Columns | null = null;
   for (const record of readRecords(lines)) {
     const headerColumns = parseHeader(record.cells);
     columns = headerColumns ?? columns;
-    const fields = headerColumns === null ? readEntry(record, columns, index) : null;
+    const fields = headerColumns === null ? readEntry(record, columns, styleIndex) : null;
     if (fields === null) {
       skippedLines.push({lineNumber: record.lineNumber, text: record.sourceText});
     } else {

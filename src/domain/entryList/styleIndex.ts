@@ -73,10 +73,10 @@ export function buildStyleIndex(styles: readonly Style[]): StyleIndex {
 }
 
 /** Returns the longest term at the start of `text`, and the length of `text` that it covers. */
-export function findLeadingTerm(text: string, index: StyleIndex): (StyleTerm & {length: number}) | null {
+export function findLeadingTerm(text: string, styleIndex: StyleIndex): (StyleTerm & {length: number}) | null {
   const words = readLeadingWords(text);
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const term = index.terms.get(buildTermKey(words.slice(0, wordCount).map(({key}) => key)));
+    const term = styleIndex.terms.get(buildTermKey(words.slice(0, wordCount).map(({key}) => key)));
     if (term) {
       return {...term, length: words[wordCount - 1]?.endIndex ?? 0};
     }
@@ -85,12 +85,12 @@ export function findLeadingTerm(text: string, index: StyleIndex): (StyleTerm & {
 }
 
 /** Returns the styles whose name has every word of `text` ("Stout"), or whose category number is `text` ("21"). */
-export function findSimilarStyles(text: string, index: StyleIndex): Style[] {
+export function findSimilarStyles(text: string, styleIndex: StyleIndex): Style[] {
   const wordKeys = readWordKeys(text);
   if (wordKeys.length === 0) {
     return [];
   }
-  return [...index.wordsByStyle]
+  return [...styleIndex.wordsByStyle]
     .filter(([{code}, nameKeys]) => wordKeys.every(key => nameKeys.includes(key) || key === code.slice(0, -1)))
     .map(([style]) => style);
 }

@@ -30,29 +30,29 @@ function splitText(text: string, length: number): Pick<StyleMatch, 'styleText' |
   return {styleText: cleanFieldText(text.slice(0, endIndex)), remainder: cleanFieldText(text.slice(endIndex))};
 }
 
-function matchUnknownStyle(text: string, index: StyleIndex): StyleMatch {
+function matchUnknownStyle(text: string, styleIndex: StyleIndex): StyleMatch {
   const [field = ''] = text.split(FIELD_SEPARATOR, 1);
   return {
     isRecognized: false,
     styleText: cleanFieldText(field),
     style: null,
-    candidates: findSimilarStyles(field, index),
+    candidates: findSimilarStyles(field, styleIndex),
     remainder: cleanFieldText(text.slice(field.length)),
   };
 }
 
 /** Reads the style at the start of `sourceText`. Each further code or name narrows it down or contradicts it. */
-export function matchStyle(sourceText: string, index: StyleIndex): StyleMatch {
+export function matchStyle(sourceText: string, styleIndex: StyleIndex): StyleMatch {
   const text = trimLeadingSeparators(sourceText);
-  const firstTerm = findLeadingTerm(text, index);
+  const firstTerm = findLeadingTerm(text, styleIndex);
   if (firstTerm === null) {
-    return matchUnknownStyle(text, index);
+    return matchUnknownStyle(text, styleIndex);
   }
 
   const terms = [firstTerm];
   let {styles: candidates, length} = firstTerm;
   while (terms.length < MAX_TERM_COUNT) {
-    const term = findLeadingTerm(text.slice(length), index);
+    const term = findLeadingTerm(text.slice(length), styleIndex);
     // A term inside a compound, as in "21A IPA-style hops", is part of the ingredients.
     if (term === null || (term.kind === 'category' && /^-\p{L}/u.test(text.slice(length + term.length)))) {
       break;

@@ -24,8 +24,8 @@ function mergeSurplusCells({cells, delimiter}: ListRecord, columns: Columns): st
 }
 
 /** Matches the style columns as one text, in which "21" and "A" from separate columns form a code. */
-function matchStyleCells(categoryCells: string[], styleCells: string[], index: StyleIndex): StyleMatch {
-  const isRecognized = (cell: string): boolean => matchStyle(cell, index).isRecognized;
+function matchStyleCells(categoryCells: string[], styleCells: string[], styleIndex: StyleIndex): StyleMatch {
+  const isRecognized = (cell: string): boolean => matchStyle(cell, styleIndex).isRecognized;
   const cells = [...categoryCells, ...styleCells];
   const letterCell = styleCells.find(cell => SUBCATEGORY_LETTER.test(cell) && !isRecognized(cell));
   const numberCell = cells.find(cell => CATEGORY_NUMBER.test(cell) && !isRecognized(cell));
@@ -35,28 +35,28 @@ function matchStyleCells(categoryCells: string[], styleCells: string[], index: S
   );
   const specificCells = [...codeCells, ...otherStyleCells];
   if (specificCells.length === 0) {
-    return matchStyle(categoryCells.join('\t'), index);
+    return matchStyle(categoryCells.join('\t'), styleIndex);
   }
 
   // Beside a style, only a code in the category column adds anything: its name may be an award group's.
   const categoryCodeCells = categoryCells.filter(cell => /\d/.test(cell) && isRecognized(cell));
   const relevantCells = [...categoryCodeCells, ...specificCells];
   const orderedCells = [...relevantCells.filter(isRecognized), ...relevantCells.filter(cell => !isRecognized(cell))];
-  return matchStyle(orderedCells.join('\t'), index);
+  return matchStyle(orderedCells.join('\t'), styleIndex);
 }
 
 /** Reads a record by the `columns` of its header. Returns null for a title or a footer. */
-export function readTableEntry(record: ListRecord, columns: Columns, index: StyleIndex): EntryFields | null {
+export function readTableEntry(record: ListRecord, columns: Columns, styleIndex: StyleIndex): EntryFields | null {
   const cells = mergeSurplusCells(record, columns);
   const getCells = (indexes: number[]): string[] =>
     indexes.map(columnIndex => cleanFieldText(cells[columnIndex] ?? '')).filter(cell => cell !== '');
 
   const entryNumber = cleanEntryNumber(cells[columns.entryNumber] ?? '');
-  const match = matchStyleCells(getCells(columns.category), getCells(columns.style), index);
+  const match = matchStyleCells(getCells(columns.category), getCells(columns.style), styleIndex);
   const specialInfo = joinFields([match.remainder, ...getCells([...columns.specialInfo, columns.count])]);
 
   // The special ingredients column often names the variant of 21B or 27A.
-  const variantMatch = matchStyle(`${match.styleText}\t${specialInfo}`, index);
+  const variantMatch = matchStyle(`${match.styleText}\t${specialInfo}`, styleIndex);
   const isVariantNamed =
     match.isRecognized &&
     match.candidates.length > 1 &&

@@ -22,11 +22,11 @@ const TITLE_NUMBER = /^(\d{1,3}(st|nd|rd|th)?|20\d\d)$/i;
 const TITLE_WORD =
   /\b(entries|beers|rows|total|annual|competition|championships?|cup|open|fair|homebrew|flight|20\d\d)\b/i;
 
-function splitEntry(text: string, entryNumberPattern: RegExp, index: StyleIndex): EntryFields {
+function splitEntry(text: string, entryNumberPattern: RegExp, styleIndex: StyleIndex): EntryFields {
   const unlabelledText = text.replace(ENTRY_LABEL, '');
   const token = entryNumberPattern.exec(unlabelledText)?.[0] ?? '';
   const entryNumber = cleanEntryNumber(token.replace(/[-.)]$/, ''));
-  return {entryNumber, ...matchStyle(unlabelledText.slice(token.length), index)};
+  return {entryNumber, ...matchStyle(unlabelledText.slice(token.length), styleIndex)};
 }
 
 /** Whether `text` starts like "Table 3A" or "Total: 12". */
@@ -41,16 +41,16 @@ function isEntryWithUnknownStyle({entryNumber, styleText}: EntryFields, text: st
 }
 
 /** Reads a record without a header: entry number, style, special ingredients. Returns null for any other text. */
-export function readTypedEntry({cells, delimiter}: ListRecord, index: StyleIndex): EntryFields | null {
+export function readTypedEntry({cells, delimiter}: ListRecord, styleIndex: StyleIndex): EntryFields | null {
   const [firstCell = '', ...otherCells] = cells.filter(cell => cell.trim() !== '');
   const text = trimLeadingSeparators([firstCell, ...otherCells].join(delimiter)).replace(LIST_MARKER, '');
   if (hasTitleStart(text)) {
     return null;
   }
 
-  const entry = splitEntry(text, FIRST_TOKEN, index);
+  const entry = splitEntry(text, FIRST_TOKEN, styleIndex);
   // "21A American IPA" has no entry number, but in "12B American IPA" the first token is one.
-  const leadingStyle = matchStyle(text, index);
+  const leadingStyle = matchStyle(text, styleIndex);
   if (
     leadingStyle.isRecognized &&
     (!entry.isRecognized || (entry.style !== null && entry.style === leadingStyle.style))
@@ -60,9 +60,9 @@ export function readTypedEntry({cells, delimiter}: ListRecord, index: StyleIndex
 
   const recognizedEntry = [
     entry,
-    splitEntry(text.replace(LIST_COUNTER, ''), FIRST_TOKEN, index),
-    splitEntry(text, HYPHENATED_NUMBER, index),
-    {entryNumber: cleanEntryNumber(firstCell), ...matchStyle(otherCells.join(delimiter), index)},
+    splitEntry(text.replace(LIST_COUNTER, ''), FIRST_TOKEN, styleIndex),
+    splitEntry(text, HYPHENATED_NUMBER, styleIndex),
+    {entryNumber: cleanEntryNumber(firstCell), ...matchStyle(otherCells.join(delimiter), styleIndex)},
   ].find(({isRecognized}) => isRecognized);
   return recognizedEntry ?? (isEntryWithUnknownStyle(entry, text) ? entry : null);
 }
