@@ -19,7 +19,8 @@ function listFileNames(entryNumbers, judgeName, usesUploadFileNames) {
 describe('buildSheetFileNames with default names', () => {
   it.each([
     ['1042', 'Alex Morgan', '1042-alex-morgan.pdf'],
-    ['73', 'Zoë Dvořák-Łęcka', '73-zoe-dvorak-łecka.pdf'],
+    ['73', 'Zoë Dvořák-Łęcka', '73-zoe-dvorak-lecka.pdf'],
+    ['73', 'Søren Groß', '73-soren-gross.pdf'],
     ['73', 'Андрей Ёлкин', '73-андрей-ёлкин.pdf'],
     ['73', 'Νίκος', '73-νίκος.pdf'],
     ['73', '山田 太郎', '73-山田-太郎.pdf'],

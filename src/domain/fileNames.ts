@@ -8,6 +8,19 @@ const UPLOAD_NUMBER_LENGTH = 6;
 /** Letters and digits. In many scripts, the combining marks after a letter are part of its spelling. */
 const WORD_PATTERN = /(?:\p{L}\p{M}*|\p{Nd})+/gu;
 
+/** Latin letters that Unicode does not decompose. Some unzip tools and upload forms garble them. */
+const ASCII_SPELLINGS: Partial<Record<string, string>> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+};
+
 function joinWithHyphens(text: string): string {
   return text.match(WORD_PATTERN)?.join('-') ?? '';
 }
@@ -18,6 +31,7 @@ function buildSlug(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
+    .replace(/[æðđıłøœßþ]/g, letter => ASCII_SPELLINGS[letter] ?? letter)
     .normalize();
   // The second pass removes a hyphen or half a surrogate pair that truncation leaves at the end.
   return joinWithHyphens(joinWithHyphens(plainText).slice(0, MAX_PART_LENGTH));

@@ -39,9 +39,11 @@ function buildAttributeFinding(
     const noun = formatAttributeNoun(attribute.descriptor, []);
     const terms = foldedMembers.map(({descriptor}) => formatTerm(descriptor));
     const qualifier = terms.length > 0 ? ` (${joinWords([...terms, 'otherwise'], 'or')})` : '';
+    // "No other malt" is idiomatic, but "the style calls for other malt" would mean a different kind.
+    const determiner = isOffStyle(attribute) ? 'underlying ' : 'other ';
     return buildFinding(
       [attribute, ...foldedMembers],
-      `${hasPerceivedSubdescriptor ? 'other ' : ''}${noun}${qualifier}`,
+      `${hasPerceivedSubdescriptor ? determiner : ''}${noun}${qualifier}`,
     );
   }
   // An off-style subdescriptor must stay in the noun, which is what the remark refers to.
