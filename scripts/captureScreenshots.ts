@@ -29,9 +29,13 @@ async function captureScenario(preview: Preview, scenario: Scenario): Promise<vo
 /** `nameFilter` is a regular expression. Without it, the output of earlier runs is removed. */
 async function captureScreenshots(nameFilter = ''): Promise<void> {
   const pendingScenarios = SCENARIOS.filter(({name}) => new RegExp(nameFilter).test(name));
-  if (pendingScenarios.length === 0) throw new Error(`No scenario name matches NAME_FILTER "${nameFilter}".`);
+  if (pendingScenarios.length === 0) {
+    throw new Error(`No scenario name matches NAME_FILTER "${nameFilter}".`);
+  }
   await buildBundle(SCREENSHOT_BUNDLE_DIRECTORY);
-  if (nameFilter === '') await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  if (nameFilter === '') {
+    await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  }
   const preview = await startPreview(await serveBundle(SCREENSHOT_BUNDLE_DIRECTORY));
 
   const runWorker = async (): Promise<void> => {

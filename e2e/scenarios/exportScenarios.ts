@@ -82,6 +82,15 @@ export const EXPORT_SCENARIOS: Scenario[] = [
     expectedText: 'Honorable mention',
   },
   {
+    name: 'summary-shared-award',
+    seed: seedCompetition,
+    async runSteps(app) {
+      await app.pressButtons(FLIGHT_ROW, /finalized.*Summary/, 'Place, entry 1023');
+      await app.getControl('radio', '1st place').click();
+    },
+    expectedText: 'share 1st place',
+  },
+  {
     name: 'summary-40-entries',
     seed: seedLargeFlight,
     runSteps: pressButtons(FLIGHT_ROW, /finalized.*Summary/),

@@ -54,6 +54,15 @@ export const TASTING_SCENARIOS: Scenario[] = [
     expectedText: 'Not in this style',
   },
   {
+    name: 'aroma-clear-faults-dialog',
+    seed: seedUnratedEntry,
+    async runSteps(app) {
+      await app.pressButtons(CONTINUE_CARD);
+      await app.getControl('checkbox', 'None of these').click();
+    },
+    expectedText: 'Clear Diacetyl?',
+  },
+  {
     name: 'aroma-more-groups',
     seed: stores => seedNewEntry(stores),
     async runSteps(app) {

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {StyleSheet} from 'react-native-unistyles';
-import {RADII, SPACING} from '../theme/tokens';
+import {RADII, SPACING, TYPOGRAPHY} from '../theme/tokens';
 import {useLayout} from '../theme/useLayout';
 import {LinkButton} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -12,19 +12,23 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: {label: string; accessibilityLabel?: string; onPress(): void};
+  /** Reserves height, for a message that changes in place. */
+  minLineCount?: number;
   children: ReactNode;
 }
 
 /** The action moves below a message that would be narrower than this. */
-const MIN_MESSAGE_WIDTH = 190;
+const MIN_MESSAGE_WIDTH = 205;
 
-export function Banner({tone = 'accent', icon, action, children}: BannerProps): ReactElement {
+export function Banner({tone = 'accent', icon, action, minLineCount = 1, children}: BannerProps): ReactElement {
   const {fontScale} = useLayout();
   return (
     <View aria-live="polite" style={styles.banner(tone)}>
       <View style={styles.message(MIN_MESSAGE_WIDTH * fontScale)}>
         {icon && <Icon name={icon} size={18} color={TONES[tone].foreground} />}
-        <Text variant="secondary">{children}</Text>
+        <View style={styles.text(minLineCount * TYPOGRAPHY.secondary.lineHeight * fontScale)}>
+          <Text variant="secondary">{children}</Text>
+        </View>
       </View>
       {action && <LinkButton {...action} />}
     </View>
@@ -42,6 +46,7 @@ const styles = StyleSheet.create(({colors}) => ({
     borderRadius: RADII.button,
     backgroundColor: colors[TONES[tone].background],
   }),
+  text: (minHeight: number) => ({flex: 1, justifyContent: 'center', minHeight}),
   message: (flexBasis: number) => ({
     flexDirection: 'row',
     gap: SPACING.sm,

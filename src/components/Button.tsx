@@ -21,7 +21,7 @@ interface ActionProps {
   onPress(): void;
 }
 
-interface ButtonProps extends ActionProps {
+export interface ButtonProps extends ActionProps {
   variant?: keyof typeof VARIANTS;
   /** Shares the remaining width of a row, most of which goes to the primary button. */
   isFlexible?: boolean;

@@ -1,4 +1,4 @@
-import {findExcessiveGap, proposeConsensusScore} from './consensus';
+import {findExcessiveGap, parseTotal, proposeConsensusScore} from './consensus';
 
 test.each([
   [36, 29, 7, null],
@@ -16,4 +16,14 @@ test.each([
   [29, 36, 33],
 ])('proposeConsensusScore returns, for %i and %i, %i', (total, coJudgeTotal, expectedScore) => {
   expect(proposeConsensusScore(total, coJudgeTotal)).toBe(expectedScore);
+});
+
+test.each([
+  ['0', 0],
+  [' 50 ', 50],
+  ['51', null],
+  ['3.5', null],
+  ['', null],
+])('parseTotal of "%s" returns %s', (text, total) => {
+  expect(parseTotal(text)).toBe(total);
 });

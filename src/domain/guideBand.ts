@@ -80,3 +80,11 @@ export function isAboveGuideBand(total: number | null, {band}: GuideBand): boole
 export function getBandMidpoint({min, max}: Band): number {
   return Math.floor((min + max) / 2);
 }
+
+/** Returns the value on which Set total opens: the middle of the guide band when `total` is missing or above it. */
+export function proposeTotal(total: number | null, guideBand: GuideBand | null): number {
+  if (guideBand !== null && (total === null || isAboveGuideBand(total, guideBand))) {
+    return getBandMidpoint(guideBand.band);
+  }
+  return total ?? getBandMidpoint(VERY_GOOD);
+}

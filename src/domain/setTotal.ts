@@ -86,3 +86,8 @@ export function setTotal(entry: Entry, targetTotal: number): Entry {
 export function undoSetTotal(entry: Entry): Entry {
   return entry.scoresBeforeSetTotal === null ? entry : setScores(entry, entry.scoresBeforeSetTotal);
 }
+
+export function findLowTotalReminder(total: number | null): string | null {
+  const isLow = total !== null && total < CUSTOMARY_MIN_TOTAL;
+  return isLow ? `By custom, ${CUSTOMARY_MIN_TOTAL} is the lowest score that a judge gives.` : null;
+}

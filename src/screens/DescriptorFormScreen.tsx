@@ -8,7 +8,7 @@ import {TextField} from '../components/TextField';
 import {buildDescriptorFormSchema, type CustomDescriptorFields} from '../domain/customDescriptor';
 import {DESCRIPTOR_SECTIONS, SECTION_LABELS, type DescriptorSection} from '../domain/sections';
 import {useDescriptorDeletion} from './shared/deletionHooks';
-import {FooterActions} from './shared/FooterActions';
+import {FooterActions, FooterButton} from './shared/FooterActions';
 import {useTopBar} from './shared/navigationHooks';
 import {Screen} from './shared/Screen';
 import {useNavigator, useStores} from './shared/ScreenContext';
@@ -26,11 +26,13 @@ interface DescriptorFormScreenProps {
   descriptorId: string | undefined;
   /** The initial section of a new descriptor. */
   section: DescriptorSection | undefined;
+  initialName: string | undefined;
 }
 
 export const DescriptorFormScreen = observer(function DescriptorFormScreen({
   descriptorId,
   section = 'aroma',
+  initialName = '',
 }: DescriptorFormScreenProps) {
   const {descriptors, descriptorLibrary, toasts} = useStores();
   const navigator = useNavigator();
@@ -40,7 +42,7 @@ export const DescriptorFormScreen = observer(function DescriptorFormScreen({
   const [schema] = useState(() =>
     buildDescriptorFormSchema([...descriptors.descriptorsById.values()].filter(({id}) => id !== descriptorId)),
   );
-  const form = useForm(schema, () => descriptor ?? {name: '', section, defaultAppropriate: null});
+  const form = useForm(schema, () => descriptor ?? {name: initialName, section, defaultAppropriate: null});
   useTopBar({title: descriptor ? 'Edit descriptor' : 'Add descriptor'});
 
   const saveDescriptor = (fields: CustomDescriptorFields): void => {
@@ -62,7 +64,7 @@ export const DescriptorFormScreen = observer(function DescriptorFormScreen({
     <Screen
       footer={
         <FooterActions>
-          <Button label="Save descriptor" isFlexible onPress={() => form.submit(saveDescriptor)} />
+          <FooterButton label="Save descriptor" onPress={() => form.submit(saveDescriptor)} />
         </FooterActions>
       }
     >

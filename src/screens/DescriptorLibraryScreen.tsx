@@ -1,10 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {ListRow} from '../components/ListRow';
 import type {CustomDescriptor} from '../domain/customDescriptor';
 import {DESCRIPTOR_SECTIONS, SECTION_LABELS} from '../domain/sections';
-import {FooterActions} from './shared/FooterActions';
+import {FooterActions, FooterButton} from './shared/FooterActions';
 import {buildGroupedRows, GroupedListScreen} from './shared/GroupedListScreen';
 import {useNavigator, useStores} from './shared/ScreenContext';
 
@@ -41,10 +40,9 @@ export const DescriptorLibraryScreen = observer(function DescriptorLibraryScreen
       }
       footer={
         <FooterActions>
-          <Button
+          <FooterButton
             label="Add descriptor"
             icon="plus"
-            isFlexible
             onPress={() => navigator.navigate({name: 'DescriptorForm'})}
           />
         </FooterActions>

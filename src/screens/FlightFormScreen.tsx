@@ -9,19 +9,18 @@ import {Stepper} from '../components/Stepper';
 import {Text} from '../components/Text';
 import {TextField} from '../components/TextField';
 import {formatLongDate, getLocalDate} from '../domain/calendarDate';
+import {MAX_SCORE_TOLERANCE} from '../domain/consensus';
 import {FLIGHT_DEFAULTS, flightFormSchema, type FlightFields} from '../domain/flight';
 import type {FlightModel} from '../stores/FlightModel';
 import {useFlightDeletion} from './shared/deletionHooks';
 import {getFlightRoute} from './shared/entryRoutes';
-import {FooterActions} from './shared/FooterActions';
+import {FooterActions, FooterButton} from './shared/FooterActions';
 import {useTopBar} from './shared/navigationHooks';
 import {PositionField} from './shared/PositionField';
 import {Screen} from './shared/Screen';
 import {useNavigator, useServices, useStores} from './shared/ScreenContext';
 import {UploadNamesOption} from './shared/UploadNamesOption';
 import {useForm} from './shared/useForm';
-
-const MAX_SCORE_TOLERANCE = 20;
 
 function DateField({date, onChange}: {date: string; onChange(date: string): void}): ReactElement {
   const {DatePicker} = useServices();
@@ -90,7 +89,7 @@ export const FlightFormScreen = observer(function FlightFormScreen({flight}: {fl
     <Screen
       footer={
         <FooterActions>
-          <Button label="Save flight" isFlexible onPress={() => form.submit(saveFlight)} />
+          <FooterButton label="Save flight" onPress={() => form.submit(saveFlight)} />
         </FooterActions>
       }
     >

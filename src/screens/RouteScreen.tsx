@@ -56,7 +56,13 @@ export const RouteScreen = observer(function RouteScreen({route}: {route: Route}
     case 'DescriptorLibrary':
       return <DescriptorLibraryScreen />;
     case 'DescriptorForm':
-      return <DescriptorFormScreen descriptorId={route.descriptorId} section={route.section} />;
+      return (
+        <DescriptorFormScreen
+          descriptorId={route.descriptorId}
+          section={route.section}
+          initialName={route.initialName}
+        />
+      );
     case 'FlightForm':
       return route.flightId === undefined ? <FlightFormScreen /> : renderWithFlight(FlightFormScreen);
     case 'FlightDetail':

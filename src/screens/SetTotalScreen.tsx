@@ -1,21 +1,20 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Button} from '../components/Button';
+import {Banner} from '../components/Banner';
 import {Card} from '../components/Card';
 import {Icon} from '../components/Icon';
 import {Segments} from '../components/Segments';
 import {Row} from '../components/Stack';
 import {Stepper} from '../components/Stepper';
 import {Text} from '../components/Text';
-import {BANDS, formatBandRange, getBand, VERY_GOOD} from '../domain/bands';
+import {BANDS, formatBandRange, getBand} from '../domain/bands';
 import {getFinalScore} from '../domain/entry';
-import {computeGuideBand, getBandMidpoint, isAboveGuideBand} from '../domain/guideBand';
+import {computeGuideBand, getBandMidpoint, proposeTotal} from '../domain/guideBand';
 import {MAX_SECTION_SCORES, MAX_TOTAL, SECTION_LABELS, SECTIONS} from '../domain/sections';
-import {CUSTOMARY_MIN_TOTAL, distributeTotal, setTotal} from '../domain/setTotal';
+import {CUSTOMARY_MIN_TOTAL, distributeTotal, findLowTotalReminder, setTotal} from '../domain/setTotal';
 import type {EntryModel} from '../stores/EntryModel';
-import {FooterActions} from './shared/FooterActions';
-import {LowTotalReminder} from './shared/LowTotalReminder';
+import {FooterActions, FooterButton} from './shared/FooterActions';
 import {Screen} from './shared/Screen';
 import {useNavigator} from './shared/ScreenContext';
 
@@ -25,18 +24,10 @@ const BAND_OPTIONS = BANDS.map(band => ({
   accessibilityLabel: `${band.label} ${formatBandRange(band)}`,
 }));
 
-/** Opens on the middle of the guide band when the total is missing or above it, else on the total. */
-function getInitialTotal({total, evaluation}: EntryModel): number {
-  const guideBand = computeGuideBand(evaluation);
-  if (guideBand !== null && (total === null || isAboveGuideBand(total, guideBand))) {
-    return getBandMidpoint(guideBand.band);
-  }
-  return total ?? getBandMidpoint(VERY_GOOD);
-}
-
 export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: EntryModel}) {
   const navigator = useNavigator();
-  const [targetTotal, setTargetTotal] = useState(() => getInitialTotal(entry));
+  const [targetTotal, setTargetTotal] = useState(() => proposeTotal(entry.total, computeGuideBand(entry.evaluation)));
+  const reminder = findLowTotalReminder(targetTotal);
   const scores = distributeTotal(entry.record, targetTotal);
 
   const applyTotal = (): void => {
@@ -49,7 +40,7 @@ export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: 
     <Screen
       footer={
         <FooterActions>
-          <Button label={`Set total to ${targetTotal}`} icon="check" isFlexible onPress={applyTotal} />
+          <FooterButton label={`Set total to ${targetTotal}`} icon="check" onPress={applyTotal} />
         </FooterActions>
       }
     >
@@ -65,7 +56,7 @@ export const SetTotalScreen = observer(function SetTotalScreen({entry}: {entry: 
           onSelect={band => setTargetTotal(Math.max(CUSTOMARY_MIN_TOTAL, getBandMidpoint(band)))}
         />
       </Card>
-      <LowTotalReminder total={targetTotal} />
+      {reminder !== null && <Banner icon="info">{reminder}</Banner>}
       <Card>
         {SECTIONS.map(section => (
           <Row key={section} wraps>

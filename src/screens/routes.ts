@@ -8,14 +8,14 @@ interface EntryParams extends FlightParams {
   entryId: string;
 }
 
-/** Routes carry ids only. An absent optional id opens the form for a new record. */
+/** Routes carry ids and initial values, never records. An absent optional id opens the form for a new record. */
 export type Route =
   | {name: 'Welcome'}
   | {name: 'Flights'}
   | {name: 'Settings'}
   | {name: 'Profile'}
   | {name: 'DescriptorLibrary'}
-  | {name: 'DescriptorForm'; descriptorId?: string; section?: DescriptorSection}
+  | {name: 'DescriptorForm'; descriptorId?: string; section?: DescriptorSection; initialName?: string}
   | {name: 'FlightForm'; flightId?: string}
   | ({name: 'FlightDetail'} & FlightParams)
   | ({name: 'FlightSummary'} & FlightParams)

@@ -2,6 +2,7 @@ import {zipSync} from 'fflate';
 import {buildFlightSummary, buildScoresheet} from '../domain/buildScoresheet';
 import {buildFileStem, buildSheetFileNames} from '../domain/fileNames';
 import {formatFlightHeading} from '../domain/flight';
+import {listEmptyCommentWarnings} from '../domain/exportWarnings';
 import type {FlightSummary, Scoresheet} from '../domain/scoresheet';
 import {writeSummaryCsv} from '../domain/summaryCsv';
 import {formatCount} from '../domain/text';
@@ -40,7 +41,9 @@ export class ExportStore {
   }
 
   listWarnings(entry: EntryModel): string[] {
-    return listSheetWarnings(this.buildSheet(entry), this.profile.record.paperSize);
+    const sheet = this.buildSheet(entry);
+    const commentWarnings = entry.state === 'draft' ? [] : listEmptyCommentWarnings(sheet);
+    return [...listSheetWarnings(sheet, this.profile.record.paperSize), ...commentWarnings];
   }
 
   /** By entry id. */

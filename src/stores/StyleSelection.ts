@@ -7,7 +7,7 @@ export interface StyleRequest {
   onSelect(style: Style): void;
 }
 
-/** Carries a form's request to the style picker, which is a separate React root whose route holds ids only. */
+/** Carries a form's request to the style picker, which is a separate React root whose route holds no callback. */
 export class StyleSelection {
   request: StyleRequest | null = null;
 

@@ -2,6 +2,7 @@ import type {Services} from '../services';
 import {BackupStore} from './BackupStore';
 import {DescriptorLibrary} from './DescriptorLibrary';
 import {DescriptorStore} from './DescriptorStore';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {ExportStore} from './ExportStore';
 import {FileDelivery} from './FileDelivery';
 import {FlightStore} from './FlightStore';
@@ -22,6 +23,7 @@ export interface Stores {
   backups: BackupStore;
   styleSelection: StyleSelection;
   tasting: TastingStore;
+  doubleTapGuard: DoubleTapGuard;
 }
 
 export function createStores(services: Services): Stores {
@@ -47,5 +49,6 @@ export function createStores(services: Services): Stores {
     backups: new BackupStore(persistence, delivery, reloadStores),
     styleSelection: new StyleSelection(),
     tasting: new TastingStore(),
+    doubleTapGuard: new DoubleTapGuard(),
   };
 }

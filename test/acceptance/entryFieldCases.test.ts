@@ -1,5 +1,5 @@
 import {readPdf} from '../readPdf';
-import {getVisibleScreen, pressBack, pressButton, relaunchApp, renderApp} from '../renderApp';
+import {getVisibleScreen, pressBack, pressButton, pressElement, relaunchApp, renderApp} from '../renderApp';
 import {
   chooseStyle,
   doubleTapButton,
@@ -115,9 +115,28 @@ describe('a double tap', () => {
     await launchEntry(JUDGED);
 
     await pressButton('Mark reviewed');
-    await pressButton('Next entry');
+    await pressElement(queryRole('button', 'Next entry'));
 
     expect(queryText('Reviewed · 21A American IPA')).toBeOnTheScreen();
+  });
+
+  test('on Finish does not mark the entry reviewed', async () => {
+    await launchEntry(JUDGED);
+    await pressButton('Edit answers, Overall');
+
+    await pressButton('Finish');
+    await pressElement(queryRole('button', 'Mark reviewed'));
+
+    expect(queryRole('button', 'Export')).toBeDisabled();
+  });
+
+  test('on the step button advances one step', async () => {
+    await launchEntry();
+
+    await pressButton('Appearance');
+    await pressElement(queryRole('button', 'Flavor'));
+
+    expect(queryRole('tab', /^Appearance,/)).toBeSelected();
   });
 
   test('on Share writes and shares one file', async () => {

@@ -195,6 +195,17 @@ describe('the summary', () => {
     expect((await shareSheet(services)).text).toContain('2nd place');
   });
 
+  test('warns when two entries have the same place', async () => {
+    await launchSummary([REVIEWED, REVIEWED]);
+
+    for (const entryNumber of ['101', '102']) {
+      await pressButton(`Place, entry ${entryNumber}`);
+      await selectOption(`Place of entry ${entryNumber}`, '1st place');
+    }
+
+    expect(queryText('101 and 102 share 1st place.')).toBeOnTheScreen();
+  });
+
   test('exports as a PDF', async () => {
     const {documents} = await launchSummary([REVIEWED]);
 

@@ -161,14 +161,14 @@ describe('consensus', () => {
 });
 
 describe('after Mark reviewed', () => {
-  async function markReviewed({clock}) {
+  async function markReviewed() {
     await openEntry('101');
     await pressButton('Mark reviewed');
-    clock.time = new Date(clock.time.getTime() + 1000);
   }
 
   test('the next draft is one tap away', async () => {
-    await markReviewed(await launchFlight({entries: [JUDGED, REVIEWED, {}]}));
+    await launchFlight({entries: [JUDGED, REVIEWED, {}]});
+    await markReviewed();
 
     await pressButton('Next: 103');
 
@@ -176,7 +176,8 @@ describe('after Mark reviewed', () => {
   });
 
   test('a new entry is one tap away when no draft remains', async () => {
-    await markReviewed(await launchFlight({entries: [JUDGED]}));
+    await launchFlight({entries: [JUDGED]});
+    await markReviewed();
 
     await pressButton('Next entry');
 

@@ -1,7 +1,14 @@
 import {act, fireEvent, within} from '@testing-library/react-native';
 import {format} from 'node:util';
 import {readPdf} from '../readPdf';
-import {flushUpdates, getVisibleScreen, pressButton, pressElement, renderApp} from '../renderApp';
+import {
+  flushUpdates,
+  getVisibleScreen,
+  pressButton,
+  pressElement,
+  renderApp,
+  waitForDoubleTapInterval,
+} from '../renderApp';
 import {seedServices} from '../seed';
 
 // Importing this module gives each test of the file fake timers, and fails a test that writes a console warning.
@@ -77,6 +84,7 @@ export async function pressButtonRepeatedly(name: string, pressCount: number) {
 
 /** Both presses arrive before any promise or navigation command settles. */
 export async function doubleTapButton(name: string) {
+  await waitForDoubleTapInterval();
   const button = getVisibleScreen().getByRole('button', {name});
   fireEvent.press(button);
   await pressElement(button);

@@ -108,6 +108,15 @@ describe('None of these', () => {
     expect(queryRole('tab', 'Aroma, 12/12')).toBeOnTheScreen();
   });
 
+  test('keeps a recorded fault when the judge declines to clear it', async () => {
+    const {dialogs} = await launchEntry({answers: {'aroma.diacetyl': 4}});
+    dialogs.answer = false;
+
+    await pressCheckbox('None of these');
+
+    expect(queryButton(/^Diacetyl, high/)).toBeOnTheScreen();
+  });
+
   test('is withdrawn by a perceived fault', async () => {
     await launchEntry();
     await pressCheckbox('None of these');
@@ -141,6 +150,16 @@ describe('descriptor search', () => {
     await pressButton('Done');
 
     expect(queryButton('Diacetyl, moderate, Not in this style')).toBeOnTheScreen();
+  });
+
+  test('proposes the search text as the name of a new descriptor', async () => {
+    await launchEntry();
+    await pressButton('Find a descriptor');
+    await typeText('Search descriptors', 'lychee soda');
+
+    await pressButton('Add descriptor');
+
+    expect(getField('Name')).toHaveDisplayValue('Lychee soda');
   });
 
   test('offers Add descriptor when nothing matches', async () => {

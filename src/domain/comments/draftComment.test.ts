@@ -26,6 +26,13 @@ test('draftComment states a subdescriptor whose attribute is unanswered', () => 
   expect(draftComment(evaluation, 'aroma')).toBe('The nose shows moderate pine hop character.');
 });
 
+test('draftComment says "underlying" for an expected, absent attribute with a perceived subdescriptor', () => {
+  const style = buildStyle({expectations: {'aroma.malt': {min: 2, max: 3}}});
+  const evaluation = buildEvaluation({style, answers: {'aroma.malt': 0, 'aroma.grainy': 1}});
+
+  expect(draftComment(evaluation, 'aroma')).toContain('underlying malt');
+});
+
 test('draftComment says "other" for an absent attribute with a perceived subdescriptor', () => {
   const evaluation = buildEvaluation({answers: {'aroma.malt': 0, 'aroma.grainy': 1}});
 

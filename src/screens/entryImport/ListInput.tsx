@@ -1,13 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {decodeText} from '../../domain/decodeText';
 import {parseEntryList, type EntryListRow, type SkippedLine} from '../../domain/entryList/parseEntryList';
 import {MAX_ENTRIES_PER_FLIGHT, MAX_ENTRY_LIST_BYTES} from '../../domain/limits';
 import {STYLES} from '../../guidelines/styleCatalog';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {Screen} from '../shared/Screen';
 import {useServices} from '../shared/ScreenContext';
 
@@ -55,15 +54,14 @@ export function ListInput({text, onChangeText, onParsed}: ListInputProps): React
     <Screen
       footer={
         <FooterActions>
-          <Button
+          <FooterButton
             label="Open file"
-            isFlexible
             icon="folderOpen"
             variant="secondary"
             isBusy={isReadingFile}
             onPress={openFile}
           />
-          <Button label="Check list" isFlexible isDisabled={text.trim() === ''} onPress={() => parseText(text)} />
+          <FooterButton label="Check list" isDisabled={text.trim() === ''} onPress={() => parseText(text)} />
         </FooterActions>
       }
     >

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {getRowEdges, ListHeaderStack, ListHeading} from '../../components/ListRow';
 import {Text} from '../../components/Text';
@@ -13,7 +12,7 @@ import {formatCount, joinWords} from '../../domain/text';
 import {STYLES} from '../../guidelines/styleCatalog';
 import type {FlightModel} from '../../stores/FlightModel';
 import {confirmDiscard} from '../shared/confirmations';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {ListScreen} from '../shared/Screen';
 import {useNavigator, useServices, useStores} from '../shared/ScreenContext';
 import {ImportRow} from './ImportRow';
@@ -131,10 +130,9 @@ export function ListReview({flight, initialRows, skippedLines, onBack}: ListRevi
       ListFooterComponent={skippedLines.length > 0 ? <SkippedLines skippedLines={skippedLines} /> : null}
       footer={
         <FooterActions>
-          <Button label="Edit list" isFlexible variant="secondary" onPress={editList} />
-          <Button
+          <FooterButton label="Edit list" variant="secondary" onPress={editList} />
+          <FooterButton
             label={`Add ${entryCountLabel}`}
-            isFlexible
             isDisabled={rows.length === 0 || problemLineNumbers.length > 0 || excessCount > 0}
             onPress={addEntries}
           />

@@ -6,8 +6,9 @@ import type {EntrySetup} from '../../domain/entry';
 import {findStyle} from '../../guidelines/styleCatalog';
 import type {EntryModel} from '../../stores/EntryModel';
 import type {FlightModel} from '../../stores/FlightModel';
+import {confirmFormDiscard} from '../shared/confirmations';
 import {getContinueRoutes} from '../shared/entryRoutes';
-import {useNavigator} from '../shared/ScreenContext';
+import {useNavigator, useServices} from '../shared/ScreenContext';
 import {StyleField} from '../shared/StyleField';
 import type {Form} from '../shared/useForm';
 import {useStylePicker} from '../shared/useStylePicker';
@@ -25,10 +26,17 @@ interface EntryFieldsProps {
 export function EntryFields({flight, form, duplicate, isNewEntry}: EntryFieldsProps): ReactElement {
   const navigator = useNavigator();
   const pickStyle = useStylePicker(flight.id);
-  const {styleId, baseStyleId} = form.values;
+  const {dialogs} = useServices();
+  const {styleId, baseStyleId, specialInfo, bottleNotes} = form.values;
   const style = findStyle(styleId);
   const isPreviousStyle = isNewEntry && styleId === flight.entries.at(-1)?.record.styleId;
 
+  const openDuplicate = async (entry: EntryModel): Promise<void> => {
+    const hasTypedText = specialInfo !== '' || bottleNotes !== '';
+    if (!hasTypedText || (await confirmFormDiscard(dialogs))) {
+      navigator.navigate(...getContinueRoutes(entry));
+    }
+  };
   const chooseStyle = (): void =>
     pickStyle({
       purpose: 'style',
@@ -53,7 +61,7 @@ export function EntryFields({flight, form, duplicate, isNewEntry}: EntryFieldsPr
         <LinkButton
           label={`Open entry ${duplicate.record.entryNumber}`}
           trailingIcon="arrowRight"
-          onPress={() => navigator.navigate(...getContinueRoutes(duplicate))}
+          onPress={() => openDuplicate(duplicate)}
         />
       )}
       <StyleField

@@ -6,7 +6,7 @@ import type {EntryModel} from '../../stores/EntryModel';
 import type {FlightModel} from '../../stores/FlightModel';
 import {useEntryDeletion} from '../shared/deletionHooks';
 import {getContinueRoutes, getFlightRoute} from '../shared/entryRoutes';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {Screen} from '../shared/Screen';
 import {useNavigator} from '../shared/ScreenContext';
 import {useForm} from '../shared/useForm';
@@ -64,7 +64,7 @@ export function EntrySetupScreen({flight, entry}: {flight: FlightModel; entry: E
     <EntryFormScreen
       flight={flight}
       entry={entry}
-      renderActions={saveEntry => <Button label="Next" trailingIcon="arrowRight" isFlexible onPress={saveEntry} />}
+      renderActions={saveEntry => <FooterButton label="Next" trailingIcon="arrowRight" onPress={saveEntry} />}
       onSaved={savedEntry => navigator.navigate(...getContinueRoutes(savedEntry))}
     />
   );
@@ -76,7 +76,7 @@ export function EntryDetailsScreen({entry}: {entry: EntryModel}): ReactElement {
     <EntryFormScreen
       flight={entry.flight}
       entry={entry}
-      renderActions={saveEntry => <Button label="Save entry" isFlexible onPress={saveEntry} />}
+      renderActions={saveEntry => <FooterButton label="Save entry" onPress={saveEntry} />}
       onSaved={() => navigator.goBack()}
     />
   );

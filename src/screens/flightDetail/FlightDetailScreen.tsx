@@ -2,12 +2,14 @@ import {observer} from 'mobx-react-lite';
 import {Button, LinkButton} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {getRowEdges, ListHeading} from '../../components/ListRow';
-import {Row} from '../../components/Stack';
+import {Row, Stack} from '../../components/Stack';
+import {WarningList} from '../../components/WarningList';
+import {listDuplicateNumberWarnings} from '../../domain/exportWarnings';
 import {MAX_ENTRIES_PER_FLIGHT} from '../../domain/limits';
 import {joinDetails} from '../../domain/text';
 import type {TopBarAction} from '../../services';
 import type {FlightModel} from '../../stores/FlightModel';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {useTopBar} from '../shared/navigationHooks';
 import {ListScreen} from '../shared/Screen';
 import {useNavigator} from '../shared/ScreenContext';
@@ -40,6 +42,12 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
     actions: entries.length > 1 ? [reorderAction, editAction] : [editAction],
   });
 
+  const listHeader = (
+    <Stack>
+      <WarningList warnings={listDuplicateNumberWarnings(entries.map(entry => entry.getField('entryNumber')))} />
+      <ProgressCard flight={flight} />
+    </Stack>
+  );
   const listFooter = isFull ? (
     <ListHeading>{`This flight is full: it holds up to ${MAX_ENTRIES_PER_FLIGHT} entries.`}</ListHeading>
   ) : (
@@ -53,7 +61,7 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
       data={entries}
       keyExtractor={({id}) => id}
       renderItem={({item, index}) => <EntryRow entry={item} {...getRowEdges(index, entries.length)} />}
-      ListHeaderComponent={entries.length > 0 ? <ProgressCard flight={flight} /> : null}
+      ListHeaderComponent={entries.length > 0 ? listHeader : null}
       ListFooterComponent={entries.length > 0 ? listFooter : null}
       ListEmptyComponent={
         <EmptyState
@@ -67,18 +75,16 @@ export const FlightDetailScreen = observer(function FlightDetailScreen({flight}:
       footer={
         <FooterActions>
           {finalizedCount > 0 && (
-            <Button
+            <FooterButton
               label={`Export ${finalizedCount}`}
               icon="share"
-              isFlexible
               variant="secondary"
               onPress={() => navigator.navigate({name: 'FlightExport', flightId})}
             />
           )}
-          <Button
+          <FooterButton
             label="Add entry"
             icon="plus"
-            isFlexible
             isDisabled={isFull}
             onPress={() => navigator.navigate({name: 'EntrySetup', flightId})}
           />

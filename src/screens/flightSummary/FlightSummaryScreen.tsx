@@ -5,6 +5,8 @@ import {getRowEdges, ListHeading} from '../../components/ListRow';
 import {Segments, type SegmentOption} from '../../components/Segments';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {WarningList} from '../../components/WarningList';
+import {listSharedAwardWarnings} from '../../domain/exportWarnings';
 import {formatRankLabel, rankEntries} from '../../domain/ranking';
 import type {SummaryFormat} from '../../stores/ExportStore';
 import type {DeliveryMethod} from '../../stores/FileDelivery';
@@ -27,7 +29,8 @@ export const FlightSummaryScreen = observer(function FlightSummaryScreen({flight
   const {exporter, toasts} = useStores();
   const {fontScale} = useLayout();
   const [format, setFormat] = useState<SummaryFormat>('pdf');
-  const rankedEntries = rankEntries(flight.entries.map(({record}) => record));
+  const records = flight.entries.map(({record}) => record);
+  const rankedEntries = rankEntries(records);
   useTopBar({title: 'Summary', subtitle: flight.record.name});
 
   const exportSummary = async (method: DeliveryMethod): Promise<void> => {
@@ -54,6 +57,7 @@ export const FlightSummaryScreen = observer(function FlightSummaryScreen({flight
       ListHeaderComponent={<ListHeading>By agreed score, else your own. “=” is a tie.</ListHeading>}
       footer={
         <Stack gap="sm">
+          <WarningList warnings={listSharedAwardWarnings(records)} />
           <Row gap="md" wraps={fontScale > 1}>
             <View style={{width: FORMAT_CONTROL_WIDTH * fontScale}}>
               <Segments label="Export as" options={FORMAT_OPTIONS} selectedValue={format} onSelect={setFormat} />

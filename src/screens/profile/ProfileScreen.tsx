@@ -1,14 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button, LinkButton} from '../../components/Button';
+import {LinkButton} from '../../components/Button';
 import {Divider} from '../../components/Card';
 import {Glass} from '../../components/Glass';
 import {Row} from '../../components/Stack';
 import {Heading, Text} from '../../components/Text';
 import type {Profile} from '../../domain/profile';
 import {SPACING} from '../../theme/tokens';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {Screen} from '../shared/Screen';
 import {useNavigator, useStores} from '../shared/ScreenContext';
 import {ProfileFields, useProfileForm, type ProfileForm} from './ProfileFields';
@@ -24,7 +24,7 @@ function SaveProfileButton({form, onSaved}: {form: ProfileForm; onSaved(): void}
 
   return (
     <FooterActions>
-      <Button label="Save profile" isFlexible onPress={() => form.submit(saveProfile)} />
+      <FooterButton label="Save profile" onPress={() => form.submit(saveProfile)} />
     </FooterActions>
   );
 }

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
-import {Banner} from '../../components/Banner';
+import {WarningList} from '../../components/WarningList';
 import type {EntryModel} from '../../stores/EntryModel';
 import {useStores} from '../shared/ScreenContext';
 import {useSelector} from '../shared/useSelector';
@@ -9,13 +9,5 @@ export const SheetWarnings = observer(function SheetWarnings({entry}: {entry: En
   const {exporter} = useStores();
   const selectWarnings = useCallback((source: EntryModel) => exporter.listWarnings(source), [exporter]);
   const warnings = useSelector(entry, selectWarnings);
-  return (
-    <>
-      {warnings.map(warning => (
-        <Banner key={warning} tone="offStyle" icon="triangleAlert">
-          {warning}
-        </Banner>
-      ))}
-    </>
-  );
+  return <WarningList warnings={warnings} />;
 });

@@ -13,7 +13,7 @@ interface TotalCardProps {
   entry: EntryModel;
   total: number | null;
   /** Shown under the bar. */
-  caption: string;
+  caption: string | null;
 }
 
 export function TotalCard({entry, total, caption}: TotalCardProps): ReactElement {
@@ -47,9 +47,11 @@ export function TotalCard({entry, total, caption}: TotalCardProps): ReactElement
         )}
       </Row>
       <ProgressBar segments={segments} />
-      <Text variant="caption" color="summaryTextMuted">
-        {caption}
-      </Text>
+      {caption !== null && (
+        <Text variant="caption" color="summaryTextMuted">
+          {caption}
+        </Text>
+      )}
     </Card>
   );
 }

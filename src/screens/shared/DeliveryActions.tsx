@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {Button} from '../../components/Button';
 import type {DeliveryMethod} from '../../stores/FileDelivery';
-import {FooterActions, type FooterActionsProps} from './FooterActions';
+import {FooterActions, FooterButton, type FooterActionsProps} from './FooterActions';
 import {useNavigator, useServices, useStores} from './ScreenContext';
 
 interface DeliveryActionsProps extends FooterActionsProps {
@@ -36,17 +35,17 @@ export const DeliveryActions = observer(function DeliveryActions({
     }
   };
 
-  const sharedProps = {isFlexible: true, isDisabled: isDisabled || delivery.isBusy};
+  const isUnavailable = isDisabled || delivery.isBusy;
   return (
     <FooterActions isCompact={isCompact}>
-      <Button
-        {...sharedProps}
+      <FooterButton
+        isDisabled={isUnavailable}
         label="Save to files"
         icon="download"
         variant="secondary"
         onPress={() => deliverFile('save')}
       />
-      <Button {...sharedProps} label="Share" icon="share" onPress={() => deliverFile('share')} />
+      <FooterButton isDisabled={isUnavailable} label="Share" icon="share" onPress={() => deliverFile('share')} />
     </FooterActions>
   );
 });

@@ -19,3 +19,7 @@ export function confirmDiscard(dialogs: DialogService, title: string, message: s
     isDestructive: true,
   });
 }
+
+export function confirmFormDiscard(dialogs: DialogService): Promise<boolean> {
+  return confirmDiscard(dialogs, 'Discard changes?', 'What you entered here has not been saved.');
+}

@@ -1,6 +1,6 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import type {TopBar} from '../../services';
-import {confirmDiscard} from './confirmations';
+import {confirmFormDiscard} from './confirmations';
 import {useNavigator, useServices} from './ScreenContext';
 
 export function useIsActive(): boolean {
@@ -20,8 +20,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const {dialogs} = useServices();
 
   useEffect(() => {
-    const confirmClose = (): Promise<boolean> =>
-      confirmDiscard(dialogs, 'Discard changes?', 'What you entered here has not been saved.');
-    setCloseGuard(hasUnsavedChanges ? confirmClose : null);
+    setCloseGuard(hasUnsavedChanges ? () => confirmFormDiscard(dialogs) : null);
   }, [dialogs, hasUnsavedChanges, setCloseGuard]);
 }

@@ -81,7 +81,11 @@ export const DescriptorSearchScreen = observer(function DescriptorSearchScreen({
     setOpenId(id);
   };
   const addDescriptor = (): void =>
-    navigator.navigate({name: 'DescriptorForm', section: currentSection === 'overall' ? undefined : currentSection});
+    navigator.navigate({
+      name: 'DescriptorForm',
+      section: currentSection === 'overall' ? undefined : currentSection,
+      initialName: capitalizeText(query.trim()),
+    });
 
   return (
     <GroupedListScreen

@@ -1,19 +1,16 @@
-import {observer} from 'mobx-react-lite';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
-import {ToggleChip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {RowContent, RowFrame, type RowEdges} from '../../components/ListRow';
 import {FadeIn} from '../../components/Motion';
 import {Heading, Text} from '../../components/Text';
-import {setFaultFree} from '../../domain/answerEdits';
 import type {DescriptorSection} from '../../domain/sections';
 import type {TastingGroup} from '../../guidelines/descriptorGroups';
 import type {EntryModel} from '../../stores/EntryModel';
 import {SPACING} from '../../theme/tokens';
-import {useStores} from '../shared/ScreenContext';
 import {DescriptorScale} from './DescriptorScale';
+import {FaultFreeChip} from './FaultFreeChip';
 import {GroupChips} from './GroupChips';
 
 interface GroupProps {
@@ -21,17 +18,6 @@ interface GroupProps {
   section: DescriptorSection;
   group: TastingGroup;
 }
-
-const FaultFreeChip = observer(function FaultFreeChip({entry, section}: Omit<GroupProps, 'group'>) {
-  const {tasting} = useStores();
-  const changeFlag = (isFaultFree: boolean): void => {
-    tasting.setLastAnswerId(`${section}.faults`);
-    entry.applyEdit((record, context) => setFaultFree(record, context, section, isFaultFree));
-  };
-  return (
-    <ToggleChip label="None of these" tone="inStyle" isChecked={entry.isFaultFree(section)} onChange={changeFlag} />
-  );
-});
 
 export function GroupCard({entry, section, group}: GroupProps): ReactElement {
   const {key, title, mandatoryDescriptors, optionalDescriptors, initialChipCount} = group;

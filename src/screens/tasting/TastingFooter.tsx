@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Button} from '../../components/Button';
+import {useWindowDimensions, View} from 'react-native';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {draftSentence} from '../../domain/comments/draftComment';
@@ -9,25 +8,26 @@ import {SECTION_LABELS, SECTIONS, type Section} from '../../domain/sections';
 import type {EntryModel} from '../../stores/EntryModel';
 import {TYPOGRAPHY} from '../../theme/tokens';
 import {useLayout} from '../../theme/useLayout';
-import {FooterActions} from '../shared/FooterActions';
+import {FooterActions, FooterButton} from '../shared/FooterActions';
 import {useNavigator, useStores} from '../shared/ScreenContext';
 
-/** Above this text scale, three lines would leave too little height for the scales. */
-const MAX_THREE_LINE_FONT_SCALE = 1.3;
+/** In points at normal text size. In a shorter window, three lines would leave too little height for the scales. */
+const MIN_THREE_LINE_HEIGHT = 380;
 
 const LastSentence = observer(function LastSentence({entry, section}: {entry: EntryModel; section: Section}) {
   const {lastAnswerId} = useStores().tasting;
-  const {fontScale} = useLayout();
+  const {fontScale, height} = useWindowDimensions();
+  const maxLineCount = height / fontScale >= MIN_THREE_LINE_HEIGHT ? 3 : 1;
   const sentence = draftSentence(entry.evaluation, section, lastAnswerId);
   return (
     <View
       aria-live="polite"
       style={{
         justifyContent: 'center',
-        minHeight: 2 * TYPOGRAPHY.secondary.lineHeight * Math.min(fontScale, MAX_THREE_LINE_FONT_SCALE),
+        minHeight: Math.min(2, maxLineCount) * TYPOGRAPHY.secondary.lineHeight * fontScale,
       }}
     >
-      <Text variant="secondary" color="textMuted" numberOfLines={fontScale > MAX_THREE_LINE_FONT_SCALE ? 1 : 3}>
+      <Text variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
         {sentence === '' ? 'Tap what you perceive. Your comment builds here.' : sentence}
       </Text>
     </View>
@@ -51,10 +51,9 @@ export function TastingFooter({entry, section, onSelect}: TastingFooterProps): R
         <LastSentence entry={entry} section={section} />
       </Stack>
       <FooterActions isCompact>
-        <Button
+        <FooterButton
           label={nextSection ? SECTION_LABELS[nextSection] : 'Finish'}
           trailingIcon="arrowRight"
-          isFlexible
           onPress={() =>
             nextSection ? onSelect(nextSection) : navigator.navigate({name: 'Review', ...entry.routeParams})
           }

@@ -1,4 +1,5 @@
-import {listDuplicateNumberWarnings, listSharedAwardWarnings} from './flightWarnings';
+import {listDuplicateNumberWarnings, listEmptyCommentWarnings, listSharedAwardWarnings} from './exportWarnings';
+import {mapSections} from './sections';
 
 test('listDuplicateNumberWarnings names a number that two entries spell differently', () => {
   expect(listDuplicateNumberWarnings(['42', '43', '0042'])).toEqual([
@@ -20,4 +21,13 @@ test('listSharedAwardWarnings accepts several honorable mentions', () => {
   const entries = ['1', '2'].map(entryNumber => ({entryNumber, awardRank: 'honorableMention'}));
 
   expect(listSharedAwardWarnings(entries)).toEqual([]);
+});
+
+test('listEmptyCommentWarnings names the sections whose comment is blank', () => {
+  const sections = mapSections(section => ({
+    score: 1,
+    comment: ['aroma', 'overall'].includes(section) ? ' ' : 'Text.',
+  }));
+
+  expect(listEmptyCommentWarnings({sections})).toEqual(['Aroma and Overall have no comment.']);
 });
