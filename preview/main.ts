@@ -1,4 +1,5 @@
 import '../src/theme/configureTheme';
+import 'inter-ui/inter-variable.css';
 import {createApp} from '../src/createApp';
 import {createPreviewServices} from './services/createPreviewServices';
 import {defineColorVariables} from './colorVariables';

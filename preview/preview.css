@@ -11,10 +11,10 @@ body {
   color: var(--text);
 }
 
-/* Overrides react-native-web's font stack: Inter is the closest match to the phones' system fonts. */
+/* Inter is the closest match to the phones' system fonts, and bundling it gives every machine the same layout. */
 body,
 body :not(svg, svg *) {
-  font-family: Inter, system-ui, sans-serif !important;
+  font-family: InterVariable, system-ui, sans-serif !important;
 }
 
 /* A phone's text fields have no focus ring and its scroll bars take no space. */

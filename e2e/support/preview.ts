@@ -70,6 +70,7 @@ async function loadApp(page: Page, url: string, {seed, initScript}: LaunchOption
   }
   await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
   await page.getByRole('main').waitFor({timeout: LOAD_TIMEOUT_MS});
+  await page.evaluate(`document.fonts.load('1em InterVariable')`);
   return async () => {
     await Promise.all(scripts.map(script => script.dispose()));
     await page.context().setOffline(false);

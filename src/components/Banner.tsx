@@ -18,7 +18,7 @@ interface BannerProps {
 }
 
 /** The action moves below a message that would be narrower than this. */
-const MIN_MESSAGE_WIDTH = 205;
+const MIN_MESSAGE_WIDTH = 190;
 
 export function Banner({tone = 'accent', icon, action, minLineCount = 1, children}: BannerProps): ReactElement {
   const {fontScale} = useLayout();
