@@ -55,7 +55,7 @@ const SheetRow = observer(function SheetRow({
     <RowFrame {...edges}>
       <RowContent>
         <EntryGlass entry={entry} height={30} />
-        <Stack gap="none" isFlexible>
+        <Stack gap="xs" isFlexible>
           <Row justify="space-between" wraps>
             <Text variant="secondary">{fileName}</Text>
             <Badge {...STATE_BADGES[entry.state]} />

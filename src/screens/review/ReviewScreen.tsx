@@ -4,7 +4,6 @@ import {Columns} from '../../components/Stack';
 import {SECTIONS, type Section} from '../../domain/sections';
 import {joinDetails} from '../../domain/text';
 import type {EntryModel} from '../../stores/EntryModel';
-import {useLayout} from '../../theme/useLayout';
 import {STATE_BADGES} from '../shared/entryDisplay';
 import {EntryNotices} from '../shared/EntryNotices';
 import {buildEditEntryAction} from '../shared/entryRoutes';
@@ -32,7 +31,6 @@ const ReviewTopBar = observer(function ReviewTopBar({entry}: {entry: EntryModel}
 });
 
 export function ReviewScreen({entry}: {entry: EntryModel}): ReactElement {
-  const {isWide} = useLayout();
   const renderSection = (section: Section): ReactElement => (
     <SectionCard key={section} entry={entry} section={section} />
   );
@@ -46,13 +44,12 @@ export function ReviewScreen({entry}: {entry: EntryModel}): ReactElement {
             <EntryNotices entry={entry} />
             <SheetWarnings entry={entry} />
             {LEFT_SECTIONS.map(renderSection)}
-            {isWide && <ConsensusCard entry={entry} />}
           </>
         }
         right={
           <>
             {RIGHT_SECTIONS.map(renderSection)}
-            {!isWide && <ConsensusCard entry={entry} />}
+            <ConsensusCard entry={entry} />
           </>
         }
       />

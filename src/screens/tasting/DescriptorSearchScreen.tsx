@@ -92,7 +92,7 @@ export const DescriptorSearchScreen = observer(function DescriptorSearchScreen({
       header={
         <SearchField
           label="Search descriptors"
-          placeholder="Name, or what it is like"
+          placeholder="Name or smell"
           autoFocus
           query={query}
           onChange={setQuery}

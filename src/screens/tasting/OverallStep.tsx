@@ -38,7 +38,7 @@ const RatingCard = observer(function RatingCard({entry, ratingKey}: {entry: Entr
         <Text variant="secondary" color="textMuted">
           {lowest}
         </Text>
-        <Text variant="secondary" color="textMuted" align="right">
+        <Text variant="secondary" color="textMuted" align="right" isFlexible>
           {highest}
         </Text>
       </Row>
