@@ -18,7 +18,12 @@ export const FooterActions = observer(function FooterActions(props: FooterAction
   const {isLocked} = useStores().doubleTapGuard;
   const {isWide} = useLayout();
   return (
-    <View pointerEvents={isLocked ? 'none' : 'auto'} style={isWide && props.isCompact ? COMPACT_STYLE : undefined}>
+    // Without `collapsable`, each change of `pointerEvents` would reparent the native buttons.
+    <View
+      collapsable={false}
+      pointerEvents={isLocked ? 'none' : 'auto'}
+      style={isWide && props.isCompact ? COMPACT_STYLE : undefined}
+    >
       <Row wraps align="stretch">
         {props.children}
       </Row>
